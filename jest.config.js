@@ -11,6 +11,8 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/native/'],
       setupFiles: ['<rootDir>/test/support/seedPropertyTests.ts'],
+      // The backend's entities package is published only as ES modules.
+      transformIgnorePatterns: ['node_modules/(?!entities/)'],
     },
     {
       displayName: 'native',

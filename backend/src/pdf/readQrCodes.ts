@@ -1,0 +1,36 @@
+import {readFileSync} from 'node:fs';
+import {createCanvas} from '@napi-rs/canvas';
+import type {PDFPageProxy} from 'pdfjs-dist';
+import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
+
+const MAX_SCALE = 4;
+const MAX_CANVAS_PIXELS = 8_000_000;
+const MAX_CANVAS_SIDE = 16_000;
+
+// Without `wasmBinary`, zxing-wasm downloads its module from a CDN.
+const wasmPath = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
+prepareZXingModule({
+  overrides: {wasmBinary: new Uint8Array(readFileSync(wasmPath)).buffer},
+});
+
+const getRenderScale = (page: PDFPageProxy): number => {
+  const {width, height} = page.getViewport({scale: 1});
+  return Math.min(
+    MAX_SCALE,
+    Math.sqrt(MAX_CANVAS_PIXELS / (width * height)),
+    MAX_CANVAS_SIDE / Math.max(width, height),
+  );
+};
+
+/** Renders `page`, so that image and vector QR codes are read alike. */
+export const readQrCodes = async (page: PDFPageProxy): Promise<string[]> => {
+  const viewport = page.getViewport({scale: getRenderScale(page)});
+  const width = Math.ceil(viewport.width);
+  const height = Math.ceil(viewport.height);
+  const canvas = createCanvas(width, height);
+  await page.render({canvas, viewport}).promise;
+  const image = canvas.getContext('2d').getImageData(0, 0, width, height);
+  page.cleanup();
+  const barcodes = await readBarcodes(image, {formats: ['QRCode']});
+  return barcodes.map(({text}) => text);
+};

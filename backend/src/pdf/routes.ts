@@ -1,0 +1,59 @@
+import {finished} from 'node:stream';
+import {Semaphore, withTimeout} from 'async-mutex';
+import type {FastifyPluginAsync} from 'fastify';
+import {MAX_PDF_BYTES, type PdfLinkResponse} from '@api/protocol';
+import {ApiError} from '../errors';
+import {requireSupportedLink} from '../receipts/requireSupportedLink';
+import {runPdfWorker} from './runPdfWorker';
+
+const MAX_WORKER_COUNT = 2;
+const MAX_REQUEST_COUNT = 16;
+// With the read timeout, this stays below the app's request timeout.
+const QUEUE_TIMEOUT_MS = 4000;
+const HEADER_SEARCH_BYTES = 1024;
+
+const isPdf = (body: unknown): body is Buffer =>
+  Buffer.isBuffer(body) &&
+  body.subarray(0, HEADER_SEARCH_BYTES).includes('%PDF-');
+
+export const registerPdfRoutes: FastifyPluginAsync<{
+  timeoutMs: number;
+}> = async (server, {timeoutMs}) => {
+  const busyError = new ApiError('pdfReaderBusy', 'All PDF workers are busy.');
+  const workerSemaphore = withTimeout(
+    new Semaphore(MAX_WORKER_COUNT),
+    QUEUE_TIMEOUT_MS,
+    busyError,
+  );
+  let requestCount = 0;
+
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser(
+    'application/pdf',
+    {parseAs: 'buffer'},
+    (_request, body, done) => done(null, body),
+  );
+
+  // Runs before the body is buffered, which bounds the memory held by uploads.
+  server.addHook('preParsing', async (_request, reply) => {
+    if (requestCount >= MAX_REQUEST_COUNT) {
+      throw busyError;
+    }
+    requestCount++;
+    finished(reply.raw, () => requestCount--);
+  });
+
+  server.post(
+    '/receipts/link',
+    {bodyLimit: MAX_PDF_BYTES},
+    async ({body}): Promise<PdfLinkResponse> => {
+      if (!isPdf(body)) {
+        throw new ApiError('pdfMalformed', 'The body has no PDF header.');
+      }
+      const result = await workerSemaphore.runExclusive(() =>
+        runPdfWorker(body, timeoutMs),
+      );
+      return {url: requireSupportedLink(result, 'pdfHasNoLink').officialUrl};
+    },
+  );
+};

@@ -1,0 +1,5 @@
+import {createVerifyInvoicePortal} from '../verifyInvoicePortal';
+
+export const albaniaPortal = createVerifyInvoicePortal(
+  '/invoice-check/api/verifyInvoice',
+);

@@ -1,0 +1,5 @@
+import {createVerifyInvoicePortal} from '../verifyInvoicePortal';
+
+export const montenegroPortal = createVerifyInvoicePortal(
+  '/ic/api/verifyInvoice',
+);
