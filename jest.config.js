@@ -12,7 +12,7 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/test/native/'],
       setupFiles: ['<rootDir>/test/support/seedPropertyTests.ts'],
       // The backend's entities package is published only as ES modules.
-      transformIgnorePatterns: ['node_modules/(?!entities/)'],
+      transformIgnorePatterns: ['node_modules/(?!(entities|plist)/)'],
     },
     {
       displayName: 'native',
@@ -25,7 +25,7 @@ module.exports = {
         '<rootDir>/test/support/seedPropertyTests.ts',
       ],
       transformIgnorePatterns: [
-        'node_modules/(?!(react-native|@react-native|@react-navigation|@fortawesome/react-native|gifted-charts-core|react-error-boundary|uuid))',
+        'node_modules/(?!(react-native|@dr.pogodin|@react-native|@react-navigation|@fortawesome/react-native|gifted-charts-core|react-error-boundary|uuid))',
       ],
     },
   ],
