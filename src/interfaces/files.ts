@@ -2,9 +2,10 @@ export type FileEncoding = 'utf8' | 'base64';
 
 /**
  * Every `path` is relative, because iOS moves the app container on updates.
- * Paths under `cache/` are temporary and shareable; all others are permanent
- * and part of the phone's backup. Writes create missing parent directories and
- * replace an existing file.
+ * Paths under `cache/` are temporary and shareable; all others are permanent.
+ * Android's cloud backup omits them, so a restored ledger can reference a
+ * missing file. Writes create missing parent directories and replace an
+ * existing file.
  */
 export interface FileStorage {
   /** Copies a file from outside the storage (picker, camera, other app). */
@@ -42,6 +43,9 @@ export interface FilePicker {
 }
 
 export interface Sharing {
-  /** Opens the share sheet for stored files. Resolves to false on cancel. */
+  /**
+   * Opens the share sheet for stored files. Resolves to false on cancel. On
+   * Android the receiving app reads the files after this resolves.
+   */
   shareFiles(paths: string[], mimeType: string): Promise<boolean>;
 }

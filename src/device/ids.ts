@@ -1,0 +1,5 @@
+// Hermes has no `crypto.getRandomValues`, which uuid requires.
+import 'react-native-get-random-values';
+import {v4 as createUuid} from 'uuid';
+
+export const createId = (): string => createUuid();
