@@ -50,3 +50,12 @@ export const toMonth = (day: Day): Month => day.slice(0, 7);
 
 export const shiftMonth = (month: Month, monthCount: number): Month =>
   toMonth(addMonths(`${month}-01`, monthCount));
+
+const sortDays = (days: (Day | null | undefined)[]) =>
+  days.filter(day => day != null).sort();
+
+export const findEarliestDay = (days: (Day | null | undefined)[]): Day | null =>
+  sortDays(days)[0] ?? null;
+
+export const findLatestDay = (days: (Day | null | undefined)[]): Day | null =>
+  sortDays(days).at(-1) ?? null;
