@@ -1,0 +1,11 @@
+import {runForegroundWork} from '@actions/foregroundWork';
+import type {Runtime} from '@actions/runtime';
+import {reportLedger} from './reports/ledgerReport';
+
+/** Runs the app's start-up work, then reads what the screens would show. */
+export const createReport = async (runtime: Runtime) => {
+  await runForegroundWork(runtime);
+  return {
+    ...(await reportLedger(runtime)),
+  };
+};

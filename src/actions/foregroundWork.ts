@@ -1,0 +1,23 @@
+import {reloadOverview} from './commitWrite';
+import {refreshRates} from './rates';
+import type {Runtime} from './runtime';
+
+type Task = (runtime: Runtime) => Promise<unknown>;
+
+const LOCAL_TASKS: Task[] = [reloadOverview];
+const NETWORK_TASKS: Task[] = [refreshRates];
+
+// A failed task changes nothing and runs again next time, so it stops no other.
+const runTasks = async (runtime: Runtime, tasks: Task[]) => {
+  await Promise.allSettled(tasks.map(runTask => runTask(runtime)));
+};
+
+/** Runs when connectivity returns. */
+export const runNetworkWork = (runtime: Runtime): Promise<void> =>
+  runTasks(runtime, NETWORK_TASKS);
+
+/** Runs at start-up and on each return to the app. */
+export const runForegroundWork = async (runtime: Runtime): Promise<void> => {
+  await runTasks(runtime, LOCAL_TASKS);
+  await runNetworkWork(runtime);
+};

@@ -1,0 +1,22 @@
+import {Mutex} from 'async-mutex';
+import {migrateDatabase} from '@db/creation/migrations';
+import {queryOverview} from '@db/queries/overview';
+import {toDay} from '@domain/calendar/day';
+import type {CoreServices} from '@interfaces/services';
+import {createAppStore} from '@store/appStore';
+import type {Runtime} from './runtime';
+import {loadSettings} from './settings';
+
+export const openRuntime = async (services: CoreServices): Promise<Runtime> => {
+  const database = await services.openDatabase();
+  await migrateDatabase(database);
+  const settings = await loadSettings(services.preferences, database);
+  const today = toDay(services.getNow());
+  const overview = await queryOverview(database, settings.homeCurrency, today);
+  return {
+    services,
+    database,
+    store: createAppStore(overview, settings, today),
+    writeMutex: new Mutex(),
+  };
+};

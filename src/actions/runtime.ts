@@ -1,0 +1,13 @@
+import type {Mutex} from 'async-mutex';
+import type {Database} from '@interfaces/database';
+import type {CoreServices} from '@interfaces/services';
+import type {AppStore} from '@store/appStore';
+
+/** The opened app: the first argument of every action. */
+export interface Runtime {
+  services: CoreServices;
+  database: Database;
+  store: AppStore;
+  /** The one write queue. It is not reentrant. */
+  writeMutex: Mutex;
+}

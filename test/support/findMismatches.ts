@@ -1,0 +1,28 @@
+const getTolerance = (keys, expected) => {
+  if (keys[0] === 'balances') {
+    return 1e-9;
+  }
+  // A daylight saving change moves the countdown by an hour.
+  if (keys[0] === 'runwayDays') {
+    return 0.05;
+  }
+  const isFine = ['annualChange', 'quantity'].includes(keys.at(-1));
+  return (isFine ? 1e-6 : 0.006) + Math.abs(expected) * 1e-6;
+};
+
+const isRecord = value =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** Lists where `actual` differs from the keys that `expected` specifies. */
+export const findMismatches = (expected, actual, keys = []) => {
+  if (isRecord(expected)) {
+    return Object.keys(expected).flatMap(key =>
+      findMismatches(expected[key], actual?.[key], [...keys, key]),
+    );
+  }
+  const isMatch =
+    Number.isFinite(expected) && Number.isFinite(actual)
+      ? Math.abs(expected - actual) <= getTolerance(keys, expected)
+      : JSON.stringify(expected) === JSON.stringify(actual);
+  return isMatch ? [] : [{path: keys.join('.'), expected, actual}];
+};
