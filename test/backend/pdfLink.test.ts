@@ -6,6 +6,7 @@ import {
   addLinkAnnotation,
   createPdf,
   drawImageQr,
+  drawManyShapes,
   drawText,
   drawVectorQr,
   requirePassword,
@@ -129,11 +130,14 @@ describe('with 16 uploads in progress', () => {
   });
 });
 
-describe('a PDF that exceeds the timeout', () => {
-  const backend = setUpBackend({pdfTimeoutMs: 1});
+describe.each([
+  ['before the reader has started', 1],
+  ['during rendering', 4000],
+])('a timeout %s', (_, pdfTimeoutMs) => {
+  const backend = setUpBackend({pdfTimeoutMs});
 
-  test('is refused as too complex', async () => {
-    const response = await postPdf(backend, await createPdf(drawImageQr(LINK)));
+  test('refuses the PDF as too complex', async () => {
+    const response = await postPdf(backend, await createPdf(drawManyShapes));
     expect(getStatusAndCode(response)).toEqual([422, 'pdfTooComplex']);
   });
 });

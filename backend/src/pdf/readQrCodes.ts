@@ -4,7 +4,7 @@ import type {PDFPageProxy} from 'pdfjs-dist';
 import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
 
 const MAX_SCALE = 4;
-const MAX_CANVAS_PIXELS = 8_000_000;
+const MAX_CANVAS_PIXELS = 5_000_000;
 const MAX_CANVAS_SIDE = 16_000;
 
 // Without `wasmBinary`, zxing-wasm downloads its module from a CDN.
@@ -28,9 +28,18 @@ export const readQrCodes = async (page: PDFPageProxy): Promise<string[]> => {
   const width = Math.ceil(viewport.width);
   const height = Math.ceil(viewport.height);
   const canvas = createCanvas(width, height);
-  await page.render({canvas, viewport}).promise;
-  const image = canvas.getContext('2d').getImageData(0, 0, width, height);
+  // PDF.js renders on this canvas in Node, but its types name only the DOM's.
+  await page.render({canvas: canvas as never, viewport}).promise;
+  const {data} = canvas.getContext('2d').getImageData(0, 0, width, height);
   page.cleanup();
-  const barcodes = await readBarcodes(image, {formats: ['QRCode']});
+  const barcodes = await readBarcodes(
+    {
+      data: data as Uint8ClampedArray<ArrayBuffer>,
+      width,
+      height,
+      colorSpace: 'srgb',
+    },
+    {formats: ['QRCode']},
+  );
   return barcodes.map(({text}) => text);
 };

@@ -4,9 +4,9 @@ import type {FastifyPluginAsync} from 'fastify';
 import {MAX_PDF_BYTES, type PdfLinkResponse} from '@api/protocol';
 import {ApiError} from '../errors';
 import {requireSupportedLink} from '../receipts/requireSupportedLink';
-import {runPdfWorker} from './runPdfWorker';
+import {runPdfReader} from './runPdfReader';
 
-const MAX_WORKER_COUNT = 2;
+const MAX_READER_COUNT = 2;
 const MAX_REQUEST_COUNT = 16;
 // With the read timeout, this stays below the app's request timeout.
 const QUEUE_TIMEOUT_MS = 4000;
@@ -19,9 +19,9 @@ const isPdf = (body: unknown): body is Buffer =>
 export const registerPdfRoutes: FastifyPluginAsync<{
   timeoutMs: number;
 }> = async (server, {timeoutMs}) => {
-  const busyError = new ApiError('pdfReaderBusy', 'All PDF workers are busy.');
-  const workerSemaphore = withTimeout(
-    new Semaphore(MAX_WORKER_COUNT),
+  const busyError = new ApiError('pdfReaderBusy', 'All PDF readers are busy.');
+  const readerSemaphore = withTimeout(
+    new Semaphore(MAX_READER_COUNT),
     QUEUE_TIMEOUT_MS,
     busyError,
   );
@@ -50,8 +50,8 @@ export const registerPdfRoutes: FastifyPluginAsync<{
       if (!isPdf(body)) {
         throw new ApiError('pdfMalformed', 'The body has no PDF header.');
       }
-      const result = await workerSemaphore.runExclusive(() =>
-        runPdfWorker(body, timeoutMs),
+      const result = await readerSemaphore.runExclusive(() =>
+        runPdfReader(body, timeoutMs),
       );
       return {url: requireSupportedLink(result, 'pdfHasNoLink').officialUrl};
     },

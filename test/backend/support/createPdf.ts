@@ -1,4 +1,4 @@
-import {PDFDocument, PDFHexString, PDFString} from 'pdf-lib';
+import {PDFDocument, PDFHexString, PDFName, PDFString} from 'pdf-lib';
 import QRCode from 'qrcode';
 
 /** Creates a PDF with one A4 page for each of the `drawPage` callbacks. */
@@ -61,4 +61,14 @@ export const requirePassword = page => {
     O: hash,
     U: hash,
   });
+};
+
+/** Rasterizing these shapes blocks in one native call for a minute or more. */
+export const drawManyShapes = page => {
+  const {context} = page.doc;
+  const operators = '0.5 g 0 0 m 590 20 l 300 830 l f\n'.repeat(200_000);
+  page.node.set(
+    PDFName.of('Contents'),
+    context.register(context.flateStream(operators)),
+  );
 };
