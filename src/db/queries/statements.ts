@@ -40,11 +40,14 @@ export const queryLastStatement = (
 /** Tells whether an entry dated `day` can be "already in that day's balance". */
 export const queryHasUpdateOn = async (
   database: Database,
-  account: Account,
+  accounts: readonly Account[],
   day: Day,
 ): Promise<boolean> => {
-  const statement = await queryLastStatement(database, account.id, day);
-  return (
-    statement?.date === day && statement.transactionId !== account.openingId
-  );
+  for (const {id, openingId} of accounts) {
+    const statement = await queryLastStatement(database, id, day);
+    if (statement?.date === day && statement.transactionId !== openingId) {
+      return true;
+    }
+  }
+  return false;
 };

@@ -1,4 +1,4 @@
-import type {Day} from '../calendar/day';
+import {addDays, type Day} from '../calendar/day';
 import {LedgerError} from './LedgerError';
 
 export const ACCOUNT_KINDS = [
@@ -70,3 +70,7 @@ export const assertActive = ({
     throw new LedgerError({code: 'archivedAccount', accountName: name});
   }
 };
+
+/** Returns the first day on which `account` counts as stale. */
+export const getStaleDay = (account: Account, staleDays: number): Day =>
+  addDays(account.lastStatementDay, staleDays);

@@ -1,0 +1,53 @@
+import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
+import {View} from 'react-native';
+import {RADIUS} from '@constants/theme/metrics';
+import {createStylesHook} from '@hooks/useColors';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {Touchable, type TouchableProps} from '../Touchable';
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  icon?: IconDefinition;
+  isSelected?: boolean;
+}
+
+export const Chip = ({
+  label,
+  icon,
+  isSelected,
+  ...touchableProps
+}: ChipProps) => {
+  const styles = useStyles();
+  const color = isSelected ? 'onAccent' : 'text';
+  return (
+    <Touchable style={styles.target} {...touchableProps}>
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        {icon && <Icon icon={icon} color={color} size={13} />}
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  target: {justifyContent: 'center', maxWidth: 240},
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 34,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.chip,
+  },
+  selectedChip: {backgroundColor: colors.accent},
+  label: {flexShrink: 1},
+}));

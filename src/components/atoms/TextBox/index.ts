@@ -1,0 +1,2 @@
+export * from './TextBox';
+export * from './styles';

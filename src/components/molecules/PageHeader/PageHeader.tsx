@@ -1,0 +1,101 @@
+import {faBarsStaggered} from '@fortawesome/free-solid-svg-icons/faBarsStaggered';
+import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
+import {DrawerStatusContext} from '@react-navigation/drawer';
+import {DrawerActions} from '@react-navigation/native';
+import {use, type ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {AppText} from '@components/atoms/AppText';
+import {IconButton} from '@components/atoms/IconButton';
+import {strings} from '@constants/languages';
+import {SPACING} from '@constants/theme/metrics';
+import {TEXT_STYLES} from '@constants/theme/typography';
+import {useAppNavigation} from '@hooks/useAppNavigation';
+import {RunwayPill} from '../RunwayPill';
+
+export interface PageHeaderProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** Defaults to the runway pill. */
+  trailing?: ReactNode;
+}
+
+/** The approximate width of the leading button, the pill and the gaps. */
+const CONTROLS_WIDTH = 175;
+const LETTER_WIDTH_RATIO = 0.53;
+
+const getTitleVariant = (
+  title: string,
+  windowWidth: number,
+  isTopLevel: boolean,
+) => {
+  const variants = ['display', 'title', 'figure'] as const;
+  const maxFontSize =
+    (windowWidth - CONTROLS_WIDTH) / (title.length * LETTER_WIDTH_RATIO);
+  return (
+    variants
+      .slice(isTopLevel ? 0 : 1)
+      .find(variant => TEXT_STYLES[variant].fontSize <= maxFontSize) ??
+    'heading'
+  );
+};
+
+/** Leads with the menu button inside the drawer, and with a back button elsewhere. */
+export const PageHeader = ({
+  title,
+  subtitle,
+  trailing = <RunwayPill />,
+}: PageHeaderProps) => {
+  const navigation = useAppNavigation();
+  const {width} = useWindowDimensions();
+  const isTopLevel = use(DrawerStatusContext) !== undefined;
+  return (
+    <View style={styles.header}>
+      {isTopLevel ? (
+        <IconButton
+          icon={faBarsStaggered}
+          color="menuIcon"
+          size={24}
+          label={strings.common.openMenu}
+          onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+        />
+      ) : (
+        <IconButton
+          icon={faChevronLeft}
+          size={22}
+          label={strings.common.back}
+          onPress={navigation.goBack}
+        />
+      )}
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          variant={getTitleVariant(title, width, isTopLevel)}
+          numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant={isTopLevel && width > 360 ? 'lead' : 'body'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 80,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.lg,
+    paddingVertical: 10,
+  },
+  titles: {flex: 1},
+});

@@ -1,0 +1,59 @@
+import {useState} from 'react';
+import {useController, type FieldValues} from 'react-hook-form';
+import {SelectBox} from '@components/molecules/SelectBox';
+import {getAccountIcon} from '@constants/icons/accountIcons';
+import {strings} from '@constants/languages';
+import {getAccount, type Account} from '@domain/ledger/account';
+import {useLens} from '@hooks/useLens';
+import type {FieldBinding} from '@interfaces/formField';
+import {OptionSheet} from '../OptionSheet';
+
+interface AccountFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends FieldBinding<Values, Output, string> {
+  accounts: readonly Account[];
+  label?: string;
+  onSelect?(account: Account): void;
+}
+
+export const AccountField = <Values extends FieldValues, Output>({
+  control,
+  name,
+  accounts,
+  label = strings.common.fields.account,
+  onSelect,
+}: AccountFieldProps<Values, Output>) => {
+  const {field, fieldState} = useController({control, name});
+  const {formatAmount} = useLens();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectBox
+        label={label}
+        valueText={accounts.find(({id}) => id === field.value)?.name ?? ''}
+        errorMessage={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet<string>
+        title={label}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        options={accounts.map(account => ({
+          ...getAccountIcon(account),
+          value: account.id,
+          title: account.name,
+          subtitle: formatAmount({
+            amount: account.balance,
+            currency: account.currency,
+          }),
+        }))}
+        value={field.value}
+        onSelect={accountId => {
+          field.onChange(accountId);
+          onSelect?.(getAccount(accounts, accountId));
+        }}
+      />
+    </>
+  );
+};

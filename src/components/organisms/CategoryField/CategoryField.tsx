@@ -1,0 +1,62 @@
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {useController, type FieldValues} from 'react-hook-form';
+import {FieldFrame} from '@components/molecules/FieldFrame';
+import {IconGrid, IconGridCell} from '@components/molecules/IconGrid';
+import {getCategoryIcon} from '@constants/icons/categoryIcons';
+import {strings} from '@constants/languages';
+import type {CategoryType} from '@domain/ledger/category';
+import {useAppNavigation} from '@hooks/useAppNavigation';
+import {useAppStore} from '@hooks/useAppStore';
+import type {FieldBinding} from '@interfaces/formField';
+
+interface CategoryFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends FieldBinding<Values, Output, string | null> {
+  type: CategoryType;
+  label?: string;
+  /** Fires when the user, rather than the form, changes the value. */
+  onSelect?(categoryId: string | null): void;
+}
+
+/** Tapping the selected category clears it. */
+export const CategoryField = <Values extends FieldValues, Output>({
+  control,
+  name,
+  type,
+  label = strings.common.fields.category,
+  onSelect,
+}: CategoryFieldProps<Values, Output>) => {
+  const navigation = useAppNavigation();
+  const {field, fieldState} = useController({control, name});
+  const categories = useAppStore(state =>
+    state.categories.filter(category => category.type === type),
+  );
+  const selectCategory = (categoryId: string | null) => {
+    field.onChange(categoryId);
+    onSelect?.(categoryId);
+  };
+  return (
+    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+      <IconGrid>
+        {categories.map(category => (
+          <IconGridCell
+            key={category.id}
+            {...getCategoryIcon(category)}
+            label={category.name}
+            isSelected={category.id === field.value}
+            onPress={() =>
+              selectCategory(category.id === field.value ? null : category.id)
+            }
+          />
+        ))}
+        <IconGridCell
+          icon={faPlus}
+          tint="grey"
+          label={strings.common.fields.newCategory}
+          onPress={() => navigation.navigate('CategoryEditor', {type})}
+        />
+      </IconGrid>
+    </FieldFrame>
+  );
+};

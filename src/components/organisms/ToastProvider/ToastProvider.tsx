@@ -1,0 +1,94 @@
+import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
+import {useEffect, useState, type PropsWithChildren} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AppText} from '@components/atoms/AppText';
+import {IconButton} from '@components/atoms/IconButton';
+import {TextLink} from '@components/atoms/TextLink';
+import {strings} from '@constants/languages';
+import {RADIUS, SPACING} from '@constants/theme/metrics';
+import {ToastContext, type Toast} from '@context/ToastContext';
+import {createStylesHook} from '@hooks/useColors';
+
+const TOAST_DURATION_MS = 6000;
+/** Clears the raised plus button and a form's save button. */
+const BOTTOM_OFFSET = 116;
+
+export const ToastProvider = ({children}: PropsWithChildren) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(
+      `${toast.message} ${toast.detail ?? ''}`,
+    );
+    // An error stays until it is dismissed.
+    if (!toast.isError) {
+      const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <View
+          role={toast.isError ? 'alert' : 'status'}
+          style={[
+            styles.toast,
+            toast.isError && styles.errorToast,
+            {bottom: insets.bottom + BOTTOM_OFFSET},
+          ]}>
+          <View style={styles.texts}>
+            <AppText variant="strong" color="onBrand">
+              {toast.message}
+            </AppText>
+            {toast.detail ? (
+              <AppText variant="caption" color="onBrandMuted">
+                {toast.detail}
+              </AppText>
+            ) : null}
+          </View>
+          {toast.action && (
+            <TextLink
+              label={toast.action.label}
+              color="accent"
+              onPress={() => {
+                setToast(null);
+                toast.action?.onPress();
+              }}
+            />
+          )}
+          <IconButton
+            icon={faXmark}
+            color="onBrandMuted"
+            size={16}
+            label={strings.common.dismiss}
+            onPress={() => setToast(null)}
+          />
+        </View>
+      )}
+    </ToastContext>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  toast: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.toast,
+    boxShadow: `0 8px 24px ${colors.scrim}55`,
+  },
+  errorToast: {backgroundColor: colors.errorToast},
+  texts: {flex: 1, paddingVertical: SPACING.md, paddingRight: SPACING.sm},
+}));

@@ -1,0 +1,55 @@
+import type {FieldValues} from 'react-hook-form';
+import {Button} from '@components/atoms/Button';
+import {ErrorNotice} from '@components/molecules/ErrorNotice';
+import {ConfirmSheet} from '@components/organisms/ConfirmSheet';
+import {strings} from '@constants/languages';
+import {Page, type PageProps} from '../Page';
+import {PageScroll} from '../PageScroll';
+import {useFormPage, type FormPageOptions} from './useFormPage';
+
+interface FormPageProps<Values extends FieldValues, Output>
+  extends FormPageOptions<Values, Output>, PageProps {
+  submitLabel: string;
+}
+
+/** Saves once, keeps the input on failure, and asks before discarding it. */
+export const FormPage = <Values extends FieldValues, Output>({
+  form,
+  onSubmit,
+  onSaved,
+  submitLabel,
+  footer,
+  children,
+  ...headerProps
+}: FormPageProps<Values, Output>) => {
+  const page = useFormPage({form, onSubmit, onSaved});
+  const {discard} = strings.common;
+  return (
+    <Page
+      {...headerProps}
+      footer={
+        <>
+          <ErrorNotice error={page.saveError} />
+          <Button
+            label={submitLabel}
+            isBusy={page.isSaving}
+            onPress={page.submitForm}
+          />
+          {footer}
+        </>
+      }>
+      <PageScroll>{children}</PageScroll>
+      <ConfirmSheet
+        title={discard.title}
+        message={discard.message}
+        confirmLabel={discard.confirm}
+        cancelLabel={discard.cancel}
+        isDestructive
+        isOpen={page.isConfirmingDiscard}
+        onClose={page.cancelDiscard}
+        onConfirm={page.confirmDiscard}
+        onHidden={page.finishDiscard}
+      />
+    </Page>
+  );
+};

@@ -1,0 +1,92 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Day, Month} from '@domain/calendar/day';
+import type {AccountKind} from '@domain/ledger/account';
+import type {CategoryType} from '@domain/ledger/category';
+
+export type AccountsTabParams = {
+  Accounts: undefined;
+  Debts: undefined;
+  History: {accountId?: string} | undefined;
+};
+
+export type ReceiptsTabParams = {
+  Receipts: undefined;
+  Products: undefined;
+  Shops: undefined;
+  Inflation: undefined;
+};
+
+export type InsightsTabParams = {
+  Trend: undefined;
+  Spending: undefined;
+  Income: undefined;
+};
+
+export type MainTabParams = {
+  Home: undefined;
+  AccountsSection: NavigatorScreenParams<AccountsTabParams> | undefined;
+  ReceiptsSection: NavigatorScreenParams<ReceiptsTabParams> | undefined;
+  InsightsSection: NavigatorScreenParams<InsightsTabParams> | undefined;
+};
+
+export type MenuParams = {
+  Tabs: NavigatorScreenParams<MainTabParams> | undefined;
+  PriceInDays: undefined;
+  Path: undefined;
+  Streak: undefined;
+  ReceiptStats: undefined;
+  Categories: undefined;
+  Settings: undefined;
+};
+
+/** With `correctsId`, the form corrects that transaction instead of adding one. */
+interface EntryEditorParams {
+  accountId?: string;
+  correctsId?: number;
+}
+
+export type RootStackParams = {
+  Onboarding: undefined;
+  Menu: NavigatorScreenParams<MenuParams> | undefined;
+
+  // Accounts and runway
+  AccountDetail: {accountId: string};
+  AccountEditor: {accountId?: string; kind?: AccountKind} | undefined;
+  ArchiveAccount: {accountId: string};
+  CheckIn: undefined;
+  RunwayDetail: undefined;
+  UpdateBalance: (EntryEditorParams & {date?: Day}) | undefined;
+
+  // Entries and debts
+  CategoryEditor: {type: CategoryType; categoryId?: string};
+  ExpenseEditor: (EntryEditorParams & {receiptId?: string}) | undefined;
+  IncomeEditor: EntryEditorParams | undefined;
+  LoanEditor: {accountId?: string} | undefined;
+  PaymentEditor: {loanId: string; correctsId?: number};
+  TransferEditor: (EntryEditorParams & {targetAccountId?: string}) | undefined;
+
+  // History
+  MonthEntries: {month: Month; title: string} & (
+    {categoryId: string | null} | {normalizedSource: string}
+  );
+  TransactionDetail: {transactionId: number};
+  UnexplainedSpending: {month?: Month} | undefined;
+
+  // Receipts
+  ReceiptDetail: {receiptId: string};
+  /** `isExternal` marks input from another app, which is never kept without a tap. */
+  ReceiptPreview: {isExternal: boolean} & (
+    {source: 'qr' | 'link'; text: string} | {source: 'pdf'; uri: string}
+  );
+  Scanner: undefined;
+
+  // Prices
+  ProductDetail: {productId: number};
+
+  // Settings
+  Rates: {currency?: string} | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> =
+  NativeStackScreenProps<RootStackParams, Name>;

@@ -1,0 +1,57 @@
+import {strings} from '@constants/languages';
+import type {Account} from '@domain/ledger/account';
+import {formatMoney} from '@domain/money/formatMoney';
+import type {DecimalMark} from '@domain/money/parseAmount';
+import {getRunwayDays, type CurrentRunway} from '@domain/runway/countdown';
+import {
+  convertToLens,
+  getActiveLens,
+  type LensContext,
+} from '@domain/runway/lens';
+import {formatRunwayDays, formatRunwayNumber} from './formatDays';
+
+interface Figures extends LensContext {
+  accounts: readonly Account[];
+  runway: CurrentRunway;
+}
+
+/** Names the figure that a save changed: the runway if it moved, else a balance. */
+export const describeChange = (
+  before: Figures,
+  after: Figures,
+  now: number,
+  decimalMark: DecimalMark,
+): string | undefined => {
+  const daysAfter = getRunwayDays(after.runway, now);
+  const textBefore = formatRunwayNumber(
+    getRunwayDays(before.runway, now),
+    decimalMark,
+  );
+  if (textBefore !== formatRunwayNumber(daysAfter, decimalMark)) {
+    return strings.common.runwayChange(
+      textBefore,
+      formatRunwayDays(daysAfter, decimalMark),
+    );
+  }
+
+  const formatBalance = ({balance, currency}: Account) =>
+    formatMoney(
+      convertToLens(
+        {amount: balance, currency},
+        getActiveLens(after),
+        after.converter,
+      ),
+      decimalMark,
+    );
+  for (const account of after.accounts) {
+    const previous = before.accounts.find(({id}) => id === account.id);
+    if (previous && previous.balance !== account.balance) {
+      return strings.common.valueChange(
+        account.name,
+        formatBalance(previous),
+        formatBalance(account),
+      );
+    }
+  }
+  return undefined;
+};
