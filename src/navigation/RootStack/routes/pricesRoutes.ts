@@ -1,0 +1,5 @@
+import {ProductDetailScreen} from '@screens/[prices]/ProductDetailScreen';
+
+export const PRICES_ROUTES = {
+  ProductDetail: ProductDetailScreen,
+};

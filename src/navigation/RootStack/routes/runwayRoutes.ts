@@ -1,0 +1,5 @@
+import {RunwayDetailScreen} from '@screens/[runway]/RunwayDetailScreen';
+
+export const RUNWAY_ROUTES = {
+  RunwayDetail: RunwayDetailScreen,
+};

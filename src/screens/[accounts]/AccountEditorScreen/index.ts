@@ -1,0 +1,1 @@
+export {AccountEditorScreen} from './AccountEditorScreen';

@@ -1,0 +1,1 @@
+export {ArchiveAccountScreen} from './ArchiveAccountScreen';

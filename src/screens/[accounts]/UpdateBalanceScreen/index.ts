@@ -1,0 +1,1 @@
+export {UpdateBalanceScreen} from './UpdateBalanceScreen';

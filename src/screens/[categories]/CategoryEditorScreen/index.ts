@@ -1,0 +1,1 @@
+export {CategoryEditorScreen} from './CategoryEditorScreen';

@@ -1,0 +1,3 @@
+import {PageScroll} from '@components/templates/PageScroll';
+
+export const DebtListScreen = () => <PageScroll />;

@@ -1,0 +1,1 @@
+export {DebtListScreen} from './DebtListScreen';

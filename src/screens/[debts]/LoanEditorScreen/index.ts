@@ -1,0 +1,1 @@
+export {LoanEditorScreen} from './LoanEditorScreen';

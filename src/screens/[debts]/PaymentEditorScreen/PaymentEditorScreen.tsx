@@ -1,0 +1,3 @@
+import {Page} from '@components/templates/Page';
+
+export const PaymentEditorScreen = () => <Page title="PaymentEditor" />;

@@ -1,0 +1,1 @@
+export {PaymentEditorScreen} from './PaymentEditorScreen';

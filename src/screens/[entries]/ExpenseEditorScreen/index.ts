@@ -1,0 +1,1 @@
+export {ExpenseEditorScreen} from './ExpenseEditorScreen';

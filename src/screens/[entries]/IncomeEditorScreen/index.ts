@@ -1,0 +1,1 @@
+export {IncomeEditorScreen} from './IncomeEditorScreen';

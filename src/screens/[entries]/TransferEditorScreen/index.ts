@@ -1,0 +1,1 @@
+export {TransferEditorScreen} from './TransferEditorScreen';

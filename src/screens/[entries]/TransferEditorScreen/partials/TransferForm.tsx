@@ -1,0 +1,74 @@
+import {AmountField} from '@components/molecules/AmountField';
+import {DateField} from '@components/molecules/DateField';
+import {TextField} from '@components/molecules/TextField';
+import {AccountField} from '@components/organisms/AccountField';
+import {InBalanceField} from '@components/organisms/InBalanceField';
+import {RunwayPreview} from '@components/organisms/RunwayPreview';
+import {FormPage} from '@components/templates/FormPage';
+import {strings} from '@constants/languages';
+import {useSaveEntry} from '@hooks/useSaveEntry';
+import {useTransferForm, type TransferFormOptions} from '../useTransferForm';
+
+const {common, transfer: text} = strings;
+
+export const TransferForm = (options: TransferFormOptions) => {
+  const {original} = options;
+  const {
+    form,
+    activeAccounts,
+    source,
+    target,
+    date,
+    preview,
+    markTargetAmountEdited,
+  } = useTransferForm(options);
+  const saveEntry = useSaveEntry(text.saved, original?.id);
+  const {control} = form;
+  return (
+    <FormPage
+      title={original ? common.correctTitle : text.title}
+      subtitle={original ? text.title : text.subtitle}
+      form={form}
+      submitLabel={original ? common.saveCorrection : text.save}
+      onSubmit={saveEntry}>
+      <AmountField
+        control={control}
+        name="amount"
+        label={common.fields.amount}
+        currency={source.currency}
+        isLarge
+        autoFocus
+      />
+      <AccountField
+        control={control}
+        name="accountId"
+        label={text.from}
+        accounts={activeAccounts}
+      />
+      <AccountField
+        control={control}
+        name="targetAccountId"
+        label={text.to}
+        accounts={activeAccounts}
+      />
+      {source.currency !== target.currency && (
+        <AmountField
+          control={control}
+          name="targetAmount"
+          label={text.received(target.name)}
+          currency={target.currency}
+          onChangeText={markTargetAmountEdited}
+        />
+      )}
+      <DateField control={control} name="date" />
+      <TextField control={control} name="note" label={common.fields.note} />
+      <InBalanceField
+        control={control}
+        name="isInBalance"
+        accounts={[source, target]}
+        date={date}
+      />
+      <RunwayPreview runway={preview.data?.runway} />
+    </FormPage>
+  );
+};

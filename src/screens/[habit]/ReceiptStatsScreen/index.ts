@@ -1,0 +1,1 @@
+export {ReceiptStatsScreen} from './ReceiptStatsScreen';

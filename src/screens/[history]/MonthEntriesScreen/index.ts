@@ -1,0 +1,1 @@
+export {MonthEntriesScreen} from './MonthEntriesScreen';

@@ -1,0 +1,5 @@
+import {Page} from '@components/templates/Page';
+
+export const UnexplainedSpendingScreen = () => (
+  <Page title="UnexplainedSpending" />
+);

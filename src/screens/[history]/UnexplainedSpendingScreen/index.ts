@@ -1,0 +1,1 @@
+export {UnexplainedSpendingScreen} from './UnexplainedSpendingScreen';

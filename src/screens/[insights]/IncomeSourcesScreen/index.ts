@@ -1,0 +1,1 @@
+export {IncomeSourcesScreen} from './IncomeSourcesScreen';

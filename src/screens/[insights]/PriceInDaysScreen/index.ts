@@ -1,0 +1,1 @@
+export {PriceInDaysScreen} from './PriceInDaysScreen';

@@ -1,0 +1,1 @@
+export {InflationScreen} from './InflationScreen';

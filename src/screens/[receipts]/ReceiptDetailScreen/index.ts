@@ -1,0 +1,1 @@
+export {ReceiptDetailScreen} from './ReceiptDetailScreen';

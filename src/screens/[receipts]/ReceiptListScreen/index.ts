@@ -1,0 +1,1 @@
+export {ReceiptListScreen} from './ReceiptListScreen';

@@ -1,0 +1,1 @@
+export {ReceiptPreviewScreen} from './ReceiptPreviewScreen';

@@ -1,0 +1,58 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@components/atoms/AppText';
+import {strings} from '@constants/languages';
+import {SPACING} from '@constants/theme/metrics';
+import {toDay} from '@domain/calendar/day';
+import {
+  getRemainingDays,
+  getRunOutTime,
+  type Countdown,
+} from '@domain/runway/countdown';
+import {useLens} from '@hooks/useLens';
+import {formatShortDay} from '@utils/formatDate';
+import {CountdownClock} from './CountdownClock';
+
+const text = strings.home;
+
+const getReasonForNoClock = (countdown: Countdown, now: number) => {
+  if (countdown.dayCount === Infinity) {
+    return text.infinite;
+  }
+  if (countdown.dayCount === 0) {
+    return text.nothingLeft;
+  }
+  return getRemainingDays(countdown, now) === 0 ? text.ranOut : null;
+};
+
+/** Shows the clock, run-out date and burn, or why there is nothing to count down. */
+export const RunwayStatus = ({now}: {now: number}) => {
+  const {context, formatAmount, toHomeMoney} = useLens();
+  const countdown = context.runway.estimate;
+  const reason = countdown
+    ? getReasonForNoClock(countdown, now)
+    : text.noHistory;
+  if (!countdown || reason) {
+    return <AppText color="onBrandMuted">{reason}</AppText>;
+  }
+  const runOutTime = getRunOutTime(countdown);
+  return (
+    <View style={styles.line}>
+      <CountdownClock countdown={countdown} />
+      <AppText variant="caption" color="onBrandMuted">
+        {runOutTime !== null &&
+          `${text.until(formatShortDay(toDay(runOutTime), toDay(now)))} · `}
+        {text.perDay(formatAmount(toHomeMoney(countdown.burnPerDay)))}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+});

@@ -1,0 +1,1 @@
+export {RunwayDetailScreen} from './RunwayDetailScreen';

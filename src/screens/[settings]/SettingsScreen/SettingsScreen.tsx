@@ -1,0 +1,3 @@
+import {Page} from '@components/templates/Page';
+
+export const SettingsScreen = () => <Page title="Settings" />;
