@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {Database} from '@interfaces/database';
 import type {CoreServices} from '@interfaces/services';
 import {
   createBlobFileStorage,
@@ -14,9 +15,9 @@ const rejectAsOffline = () => Promise.reject(new Error('Network is offline'));
 export const createNodeServices = (
   overrides: Partial<CoreServices> & Pick<CoreServices, 'getNow'>,
 ): CoreServices => {
-  const database = openSqliteDatabase();
+  let database: Database | undefined;
   return {
-    openDatabase: async () => database,
+    openDatabase: async () => (database ??= openSqliteDatabase()),
     createId: randomUUID,
     decimalMark: '.',
     preferences: createMemoryPreferences(),
