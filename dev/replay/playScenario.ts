@@ -41,7 +41,7 @@ export interface ReplayResult {
 
 /** Plays each step through the app's actions, with the clock at the step's time. */
 export const playScenario = async (
-  scenario: Scenario,
+  scenario: Omit<Scenario, 'title' | 'now'>,
   services: CoreServices,
 ): Promise<ReplayResult> => {
   let stepTime: number | null = null;

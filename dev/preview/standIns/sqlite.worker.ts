@@ -1,0 +1,64 @@
+import initSqlite from '@sqlite.org/sqlite-wasm';
+import type {SqlStatement} from '@interfaces/database';
+
+export type WorkerCommand =
+  | {type: 'query'; statement: SqlStatement}
+  | {type: 'batch'; statements: SqlStatement[]}
+  | {type: 'erase'};
+
+export interface WorkerReply {
+  requestId: number;
+  rows?: unknown[];
+  errorMessage?: string;
+}
+
+const FILE_NAME = '/daysworth.db';
+
+// The file pool is exclusive, so the lock is held until this worker ends.
+const acquireFileLock = () =>
+  new Promise<void>(resolve => {
+    navigator.locks.request(FILE_NAME, () => {
+      resolve();
+      return new Promise(() => {});
+    });
+  });
+
+const createCommandRunner = async () => {
+  const [sqlite] = await Promise.all([initSqlite(), acquireFileLock()]);
+  const pool = await sqlite.installOpfsSAHPoolVfs({});
+  const openConnection = () =>
+    new pool.OpfsSAHPoolDb(FILE_NAME).exec(
+      'PRAGMA foreign_keys = ON; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
+    );
+  let connection = openConnection();
+  const runStatement = ({sql, params}: SqlStatement) =>
+    connection.selectObjects(sql, params?.length ? params : undefined);
+
+  return (command: WorkerCommand) => {
+    if (command.type === 'query') {
+      return runStatement(command.statement);
+    }
+    if (command.type === 'batch') {
+      connection.transaction(() => command.statements.forEach(runStatement));
+    } else {
+      connection.close();
+      pool.unlink(FILE_NAME);
+      connection = openConnection();
+    }
+    return [];
+  };
+};
+
+const commandRunner = createCommandRunner();
+
+self.onmessage = async ({
+  data,
+}: MessageEvent<WorkerCommand & {requestId: number}>) => {
+  const reply: WorkerReply = {requestId: data.requestId};
+  try {
+    reply.rows = (await commandRunner)(data);
+  } catch (error) {
+    reply.errorMessage = String(error);
+  }
+  self.postMessage(reply);
+};

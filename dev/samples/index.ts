@@ -1,0 +1,9 @@
+import {LIFE_SAMPLE} from './life/lifeSample';
+import {RUNWAY_SAMPLES} from './runwaySamples';
+import type {Sample} from './sample';
+
+export const SAMPLES: Sample[] = [
+  // In the order that the panel lists them.
+  LIFE_SAMPLE,
+  ...RUNWAY_SAMPLES,
+];

@@ -1,0 +1,55 @@
+import {expect, test} from '../support/fixtures';
+
+// The sample's dollar account does not count toward the runway.
+test.beforeEach(async ({app}) => {
+  await app.openSample('two-accounts');
+  await app.openQuickAction('Transfer');
+  await app.fillField('Amount', '460');
+  await expect(app.getField('What arrived in Dollars')).toHaveValue('500.00');
+});
+
+test('a save says how the runway changed', async ({app}) => {
+  await app.tapButton('Save transfer');
+
+  await expect(app.getToast()).toContainText('Runway 54 → 45 days');
+});
+
+test('undo reverses the save', async ({app}) => {
+  await app.tapButton('Save transfer');
+
+  await app.tapButton('Undo');
+
+  await expect(app.getHeadline()).toHaveText('54');
+});
+
+test('a double tap saves once', async ({app, page}) => {
+  await app.getButton('Save transfer').evaluate(button => {
+    button.click();
+    button.click();
+  });
+  await app.getToast().waitFor();
+
+  await page.reload();
+
+  await expect(app.getHeadline()).toHaveText('45');
+});
+
+test('a failed write names the cause and keeps the input', async ({
+  app,
+  page,
+}) => {
+  await app.setConditions({isDiskFull: true});
+
+  await app.tapButton('Save transfer');
+
+  await expect(page.getByRole('alert')).toContainText('out of space');
+  await expect(app.getField('Amount')).toHaveValue('460');
+});
+
+test('leaving asks before it discards the input', async ({app}) => {
+  await app.tapButton('Back');
+
+  await app.tapButton('Discard');
+
+  await expect(app.getHeadline()).toBeVisible();
+});
