@@ -4,9 +4,9 @@ import notifee, {
   TriggerType,
   type NotificationSettings,
 } from '@notifee/react-native';
+import {strings} from '@constants/languages';
 import type {Notifier, ScheduledNotification} from '@interfaces/notifier';
 import type {PermissionStatus} from '@interfaces/permission';
-import {deviceStrings} from './deviceStrings';
 
 type NotificationData = Record<'url' | 'triggerAt', string> &
   Pick<ScheduledNotification, 'kind'>;
@@ -36,7 +36,7 @@ export const notifier: Notifier = {
     // One channel for each kind lets the user mute the kinds separately.
     await notifee.createChannel({
       id: kind,
-      name: deviceStrings.notificationChannels[kind],
+      name: strings.device.notificationChannels[kind],
     });
     const data: NotificationData = {kind, url, triggerAt: String(triggerAt)};
     await notifee.createTriggerNotification(

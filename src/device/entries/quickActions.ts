@@ -1,6 +1,6 @@
 import {DeviceEventEmitter, Platform} from 'react-native';
 import QuickActions, {type ShortcutItem} from 'react-native-quick-actions';
-import {deviceStrings} from '../deviceStrings';
+import {strings} from '@constants/languages';
 import type {EntrySource} from './entrySource';
 import {SCAN_LINK} from './scanLink';
 
@@ -11,7 +11,7 @@ export const registerQuickActions = (): void =>
   QuickActions.setShortcutItems([
     {
       type: SCAN_ACTION_TYPE,
-      title: deviceStrings.scanQuickAction,
+      title: strings.device.scanQuickAction,
       icon: Platform.OS === 'ios' ? 'CapturePhoto' : 'ic_shortcut_scan',
       userInfo: {url: SCAN_LINK},
     },

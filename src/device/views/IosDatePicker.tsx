@@ -2,9 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import {useState} from 'react';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {Button, useTheme} from 'react-native-paper';
+import {strings} from '@constants/languages';
 import {toDay} from '@domain/calendar/day';
 import type {DatePickerProps} from '@interfaces/nativeViews';
-import {deviceStrings} from '../deviceStrings';
 import {toPickerDates} from './toPickerDates';
 
 export const IosDatePicker = ({
@@ -37,13 +37,13 @@ export const IosDatePicker = ({
           />
           <View style={styles.buttons}>
             <Button contentStyle={styles.button} onPress={onDismiss}>
-              {deviceStrings.datePicker.cancel}
+              {strings.common.cancel}
             </Button>
             <Button
               mode="contained"
               contentStyle={styles.button}
               onPress={() => onSelect(selectedDay)}>
-              {deviceStrings.datePicker.confirm}
+              {strings.device.confirmDate}
             </Button>
           </View>
         </View>

@@ -1,4 +1,5 @@
 export {common} from './common';
+export {device} from './device';
 export {errors} from './errors';
 export {home} from './home';
 export {navigation} from './navigation';

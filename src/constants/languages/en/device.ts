@@ -1,9 +1,9 @@
-export const deviceStrings = {
+export const device = {
   scanQuickAction: 'Scan a receipt',
   notificationChannels: {
     streak: 'Streak reminders',
     warranty: 'Warranty reminders',
     staleAccount: 'Balance reminders',
   },
-  datePicker: {cancel: 'Cancel', confirm: 'Done'},
+  confirmDate: 'Done',
 };
