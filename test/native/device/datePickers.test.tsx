@@ -1,6 +1,10 @@
 import '../support/nativeModules';
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {AndroidDatePicker} from '@device/views/AndroidDatePicker';
 import {IosDatePicker} from '@device/views/IosDatePicker';
 
@@ -17,7 +21,12 @@ const props = {
 
 describe('iOS', () => {
   beforeEach(() => {
-    render(<IosDatePicker {...props} />);
+    jest.useFakeTimers();
+    render(
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <IosDatePicker {...props} />
+      </SafeAreaProvider>,
+    );
     const {onChange} = screen.UNSAFE_getByType('RNDateTimePicker').props;
     act(() => onChange({nativeEvent: {timestamp: LOCAL_MARCH_28.getTime()}}));
   });
@@ -28,8 +37,8 @@ describe('iOS', () => {
     expect(props.onSelect.mock.calls).toEqual([['2027-03-28']]);
   });
 
-  it('discards the change on Cancel', () => {
-    fireEvent.press(screen.getByText('Cancel'));
+  it('discards the change on Close', () => {
+    fireEvent.press(screen.getByLabelText('Close'));
 
     expect(props.onSelect).not.toHaveBeenCalled();
     expect(props.onDismiss).toHaveBeenCalledTimes(1);

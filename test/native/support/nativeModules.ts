@@ -54,6 +54,14 @@ export const nativeModules = Object.assign(NativeModules, {
     configure: () => {},
     getCurrentState: async () => ({type: 'wifi', isConnected: true}),
   }),
+  RNCSafeAreaContext: createModule({
+    getConstants: () => ({
+      initialWindowMetrics: {
+        frame: {x: 0, y: 0, width: 390, height: 844},
+        insets: {top: 47, right: 0, bottom: 34, left: 0},
+      },
+    }),
+  }),
   RNCWebViewModule: createModule({
     shouldStartLoadWithLockIdentifier: jest.fn(),
   }),
