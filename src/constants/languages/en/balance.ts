@@ -1,0 +1,72 @@
+import {formatCount} from './plural';
+
+export const balance = {
+  title: 'Update',
+  subtitle: (name: string) => `${name} balance`,
+  holds: 'What does the account hold?',
+  held: 'What did the account hold?',
+  owes: 'What do you owe?',
+  owed: 'What did you owe?',
+  books: 'The books say',
+  booksOwed: 'The books say you owe',
+  since: (date: string) => `Since ${date}`,
+  difference: 'Difference',
+  outcomes: {
+    unchanged: 'The books were right',
+    fall: 'Counted as unexplained spending',
+    rise: 'Taken off your spending',
+    loan: 'Changes what you owe, never your spending',
+  },
+  becomesOpening: (name: string, date: string) =>
+    `${name} starts on ${date} now. This earlier figure becomes its starting balance, and the change since then shows what you spend.`,
+  correctsOpening:
+    'This is the starting balance, so it counts as neither income nor spending.',
+  isOpeningCorrection: 'Correct the starting balance',
+  isOpeningCorrectionHint: 'The first figure was a mistake; no money moved.',
+  earlierHint:
+    'Know what this account held a month ago? Enter that too, and you’ll see your runway today.',
+  earlierAction: 'Enter an earlier balance',
+  riseQuestion: 'That’s better than the books say. Is something missing?',
+  riseCauses: {
+    none: {
+      title: 'Nothing is missing',
+      subtitle: 'A refund, or money from another account',
+    },
+    income: {
+      title: 'Income I haven’t logged',
+      subtitle: 'Log it with this balance',
+    },
+    gain: {
+      title: 'A gain in value',
+      subtitle: 'Interest, or investments that rose',
+    },
+  },
+  missingIncome: 'What came in?',
+  missingIncomeHint: 'Enter all of it, even if some is already spent.',
+  missingGain: 'What did it gain?',
+  gainSource: 'Gain in value',
+  incomeUntil: (date: string) => `Income from then until ${date}`,
+  incomeHint: 'Leave it empty if nothing came in.',
+  save: 'Save balance',
+  saved: 'Balance saved',
+  savedWithIncome: 'Balance and income saved',
+  savedOpening: 'Starting balance saved',
+  checkIn: {
+    title: 'Check-in',
+    subtitle: 'Today’s balances',
+    introduction: 'Leave an account empty to skip it.',
+    balanceLabel: (name: string) => `${name} holds`,
+    owedLabel: (name: string) => `Owed on ${name}`,
+    unchanged: 'Unchanged',
+    unchangedLabel: (name: string) => `${name} is unchanged`,
+    addIncome: 'Income',
+    addIncomeLabel: (name: string) => `Add income to ${name}`,
+    incomeLabel: (name: string) => `Income to ${name}, not yet logged`,
+    rise: 'Better than the books say. Is income or a gain missing?',
+    nothingEntered:
+      'Enter a balance, or tap Unchanged, for at least one account.',
+    otherDate: 'Enter a balance for another day',
+    save: 'Save check-in',
+    saved: (count: number) => `${formatCount(count, 'account')} updated`,
+  },
+};

@@ -1,0 +1,29 @@
+import {strings} from '@constants/languages';
+import {countDaysBetween} from '@domain/calendar/day';
+import {getStaleDay, isActive, type Account} from '@domain/ledger/account';
+import type {Money} from '@domain/money/money';
+import {useAppStore} from './useAppStore';
+
+const text = strings.accounts;
+
+/** `homeMoney` stays in the account's currency when there is no rate. */
+export const useAccountSummary = (account: Account) => {
+  const {converter, homeCurrency, staleDays, today} = useAppStore(state => ({
+    converter: state.converter,
+    homeCurrency: state.settings.homeCurrency,
+    staleDays: state.settings.staleDays,
+    today: state.today,
+  }));
+  const money: Money = {amount: account.balance, currency: account.currency};
+  const homeAmount = converter.convert(money, homeCurrency);
+  return {
+    homeMoney:
+      homeAmount === null
+        ? money
+        : {amount: homeAmount, currency: homeCurrency},
+    isStale: isActive(account) && getStaleDay(account, staleDays) <= today,
+    statusText: isActive(account)
+      ? text.lastUpdate(countDaysBetween(account.lastStatementDay, today))
+      : text.archivedBadge,
+  };
+};
