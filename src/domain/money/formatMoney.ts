@@ -48,16 +48,21 @@ export const formatNumber = (
   );
 };
 
+export const getCurrencyPrefix = (currency: string): string =>
+  CODES_WITH_SYMBOL.has(currency)
+    ? getCurrency(currency).symbol
+    : `${currency}\u00a0`;
+
 export const formatMoney = (
   {amount, currency}: Money,
   decimalMark: DecimalMark,
   isSigned = false,
 ): string => {
-  const {symbol, decimals} = getCurrency(currency);
+  const {decimals} = getCurrency(currency);
   const roundedAmount = roundAmount(amount);
   return (
     getSign(roundedAmount, isSigned) +
-    (CODES_WITH_SYMBOL.has(currency) ? symbol : `${currency}\u00a0`) +
+    getCurrencyPrefix(currency) +
     formatScaledInteger(roundedAmount, decimals, decimalMark)
   );
 };

@@ -1,0 +1,2 @@
+export * from './TimeChart';
+export type {TimeSeries} from './chartLayout';
