@@ -11,6 +11,8 @@ import {createStylesHook} from '@hooks/useColors';
 interface IconGridCellProps extends TintedIcon, ButtonAction {
   /** Defining it makes the cell a radio button. */
   isSelected?: boolean;
+  /** A narrower cell, whose label is for screen readers only. */
+  isCompact?: boolean;
 }
 
 export const IconGrid = ({children}: PropsWithChildren) => (
@@ -22,6 +24,7 @@ export const IconGridCell = ({
   tint,
   label,
   isSelected,
+  isCompact,
   onPress,
 }: IconGridCellProps) => {
   const styles = useStyles();
@@ -29,17 +32,24 @@ export const IconGridCell = ({
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
+      aria-label={label}
       onPress={onPress}
-      style={[styles.cell, isSelected && styles.selectedCell]}>
+      style={[
+        styles.cell,
+        isCompact && styles.compactCell,
+        isSelected && styles.selectedCell,
+      ]}>
       <IconTile icon={icon} tint={tint} size={40} />
-      <AppText
-        variant="small"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        isCentered
-        style={styles.label}>
-        {label}
-      </AppText>
+      {!isCompact && (
+        <AppText
+          variant="small"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          isCentered
+          style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 };
@@ -55,6 +65,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADIUS.button,
     borderColor: 'transparent',
   },
+  compactCell: {width: '20%'},
   selectedCell: {borderColor: colors.selection},
   label: {alignSelf: 'stretch'},
 }));

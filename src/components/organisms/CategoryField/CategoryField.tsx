@@ -1,4 +1,5 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {FieldFrame} from '@components/molecules/FieldFrame';
 import {IconGrid, IconGridCell} from '@components/molecules/IconGrid';
@@ -7,6 +8,7 @@ import {strings} from '@constants/languages';
 import type {CategoryType} from '@domain/ledger/category';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
+import {useRuntime} from '@hooks/useRuntime';
 import type {FieldBinding} from '@interfaces/formField';
 
 interface CategoryFieldProps<
@@ -19,7 +21,7 @@ interface CategoryFieldProps<
   onSelect?(categoryId: string | null): void;
 }
 
-/** Tapping the selected category clears it. */
+/** Tapping the selected category clears it. One added from here comes back selected. */
 export const CategoryField = <Values extends FieldValues, Output>({
   control,
   name,
@@ -28,6 +30,7 @@ export const CategoryField = <Values extends FieldValues, Output>({
   onSelect,
 }: CategoryFieldProps<Values, Output>) => {
   const navigation = useAppNavigation();
+  const {services} = useRuntime();
   const {field, fieldState} = useController({control, name});
   const categories = useAppStore(state =>
     state.categories.filter(category => category.type === type),
@@ -36,6 +39,22 @@ export const CategoryField = <Values extends FieldValues, Output>({
     field.onChange(categoryId);
     onSelect?.(categoryId);
   };
+
+  // The id is chosen here, so that the field recognises the category once saved.
+  const [newCategoryId, setNewCategoryId] = useState<string | null>(null);
+  const openCategoryEditor = () => {
+    const categoryId = services.createId();
+    setNewCategoryId(categoryId);
+    navigation.navigate('CategoryEditor', {type, categoryId});
+  };
+  const isNewCategorySaved = categories.some(({id}) => id === newCategoryId);
+  const selectNewCategory = useEffectEvent(() => selectCategory(newCategoryId));
+  useEffect(() => {
+    if (isNewCategorySaved) {
+      selectNewCategory();
+    }
+  }, [isNewCategorySaved]);
+
   return (
     <FieldFrame label={label} errorMessage={fieldState.error?.message}>
       <IconGrid>
@@ -54,7 +73,7 @@ export const CategoryField = <Values extends FieldValues, Output>({
           icon={faPlus}
           tint="grey"
           label={strings.common.fields.newCategory}
-          onPress={() => navigation.navigate('CategoryEditor', {type})}
+          onPress={openCategoryEditor}
         />
       </IconGrid>
     </FieldFrame>
