@@ -14,6 +14,7 @@ interface AccountFieldProps<
 > extends FieldBinding<Values, Output, string> {
   accounts: readonly Account[];
   label?: string;
+  hint?: string;
   onSelect?(account: Account): void;
 }
 
@@ -22,6 +23,7 @@ export const AccountField = <Values extends FieldValues, Output>({
   name,
   accounts,
   label = strings.common.fields.account,
+  hint,
   onSelect,
 }: AccountFieldProps<Values, Output>) => {
   const {field, fieldState} = useController({control, name});
@@ -32,6 +34,7 @@ export const AccountField = <Values extends FieldValues, Output>({
       <SelectBox
         label={label}
         valueText={accounts.find(({id}) => id === field.value)?.name ?? ''}
+        hint={hint}
         errorMessage={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />
