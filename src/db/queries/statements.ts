@@ -37,15 +37,23 @@ export const queryLastStatement = (
     [accountId, day],
   );
 
-/** Tells whether an entry dated `day` can be "already in that day's balance". */
+/**
+ * Tells whether an entry dated `day` can be "already in that day's balance".
+ * A correction passes its `entryPosition`, which may precede the update anyway.
+ */
 export const queryHasUpdateOn = async (
   database: Database,
   accounts: readonly Account[],
   day: Day,
+  entryPosition = Infinity,
 ): Promise<boolean> => {
   for (const {id, openingId} of accounts) {
     const statement = await queryLastStatement(database, id, day);
-    if (statement?.date === day && statement.transactionId !== openingId) {
+    if (
+      statement?.date === day &&
+      statement.transactionId !== openingId &&
+      statement.position < entryPosition
+    ) {
       return true;
     }
   }

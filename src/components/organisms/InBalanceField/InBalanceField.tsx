@@ -5,6 +5,7 @@ import {strings} from '@constants/languages';
 import {queryHasUpdateOn} from '@db/queries/statements';
 import type {Day} from '@domain/calendar/day';
 import type {Account} from '@domain/ledger/account';
+import type {Transaction} from '@domain/ledger/transaction';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import type {FieldBinding} from '@interfaces/formField';
 
@@ -14,6 +15,8 @@ interface InBalanceFieldProps<
 > extends FieldBinding<Values, Output, boolean> {
   accounts: Account[];
   date: Day;
+  /** The transaction that the form corrects. */
+  original?: Transaction;
 }
 
 /** Appears only when one of `accounts` has a balance update dated `date`. */
@@ -22,8 +25,14 @@ export const InBalanceField = <Values extends FieldValues, Output>({
   name,
   accounts,
   date,
+  original,
 }: InBalanceFieldProps<Values, Output>) => {
-  const {data: hasUpdate} = useLiveQuery(queryHasUpdateOn, accounts, date);
+  const {data: hasUpdate} = useLiveQuery(
+    queryHasUpdateOn,
+    accounts,
+    date,
+    original?.date === date ? original.lines[0].position : undefined,
+  );
   const text = strings.common.fields;
   return (
     <RowGroup>

@@ -67,6 +67,7 @@ export const TransferForm = (options: TransferFormOptions) => {
         name="isInBalance"
         accounts={[source, target]}
         date={date}
+        original={original}
       />
       <RunwayPreview runway={preview.data?.runway} />
     </FormPage>
