@@ -1,0 +1,90 @@
+import {formatCount} from './plural';
+
+export const debts = {
+  emptyTitle: 'No debts here',
+  emptyMessage:
+    'Have a loan or a credit card? Add it to see what it costs each month, in money and in days.',
+  addLoan: 'Add a loan',
+  addCard: 'Add a card',
+  loans: 'Loans',
+  cards: 'Cards',
+  notInRunway: 'Not in runway',
+  summary: {
+    owed: 'You owe in all',
+    due: (amount: string) =>
+      `${amount} is due within 30 days, and is set aside from your runway.`,
+    dueInDays: (amount: string, duration: string) =>
+      `${amount} is due within 30 days, which takes ${duration} off your runway.`,
+    nothingDue: 'Nothing is set aside from your runway.',
+    unrated: (names: string) =>
+      `Left out of the totals until there’s a rate: ${names}.`,
+    addRate: 'Add a rate',
+  },
+  figures: {
+    interest: 'Interest a month',
+    service: 'Payment a month',
+    drag: 'Drag a month',
+    payoff: 'Paid off',
+    dragPending: 'Needs a runway',
+    dragCaption: 'of your runway',
+    paymentsLeft: (count: number) => `${formatCount(count, 'payment')} left`,
+    never: 'Never',
+    beyondHorizon: '100+ years',
+    atThisPayment: 'at this payment',
+    belowInterest:
+      'The payment doesn’t get past the interest, so it never clears this loan.',
+    totalInterest: (amount: string) => `${amount} of interest still to come.`,
+  },
+  loanCaption: (apr: string, accountName: string) =>
+    `${apr}% APR · from ${accountName}`,
+  paidOff: 'Paid off',
+  cardOwed: 'All due within 30 days',
+  cardClear: 'Nothing owed',
+  cardInCredit: 'In credit',
+  payerArchived: (name: string) =>
+    `${name} is archived. Choose the account that pays this loan now.`,
+  actions: {
+    payment: {
+      label: 'Payment',
+      describe: (name: string) => `Record a payment on ${name}`,
+    },
+    repay: {label: 'Repay', describe: (name: string) => `Repay ${name}`},
+    archive: {label: 'Archive', describe: (name: string) => `Archive ${name}`},
+    update: {
+      label: 'Update',
+      describe: (name: string) => `Update what is owed on ${name}`,
+    },
+    edit: {label: 'Edit', describe: (name: string) => `Edit ${name}`},
+    history: {
+      label: 'History',
+      describe: (name: string) => `History of ${name}`,
+    },
+  },
+  editor: {
+    addTitle: 'Add',
+    addSubtitle: 'A new loan',
+    editTitle: 'Edit',
+    owed: 'What do you owe?',
+    namePlaceholder: 'Car loan, mortgage…',
+    apr: 'Yearly interest (APR)',
+    aprHint: 'Enter 0 if there’s no interest.',
+    monthlyPayment: 'Monthly payment',
+    monthlyPaymentHint: 'Enter 0 if there’s no fixed payment.',
+    payingAccount: 'Paid from',
+    date: 'Owed on',
+    isInRunway: 'Counts toward runway',
+    isInRunwayHint: 'Sets the next payment aside.',
+    save: 'Save loan',
+    added: (name: string) => `${name} added`,
+    saved: (name: string) => `${name} saved`,
+  },
+  payment: {
+    title: 'Payment',
+    interest: 'Of that, interest',
+    principal: 'Comes off the loan',
+    principalHint: 'The payment less its interest',
+    owedAfter: 'Owed after saving',
+    save: 'Save payment',
+    saved: 'Payment saved',
+  },
+};
