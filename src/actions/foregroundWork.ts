@@ -1,10 +1,11 @@
 import {reloadOverview} from './commitWrite';
 import {refreshRates} from './rates';
+import {syncReminders} from './reminders';
 import type {Runtime} from './runtime';
 
 type Task = (runtime: Runtime) => Promise<unknown>;
 
-const LOCAL_TASKS: Task[] = [reloadOverview];
+const LOCAL_TASKS: Task[] = [reloadOverview, syncReminders];
 const NETWORK_TASKS: Task[] = [refreshRates];
 
 // A failed task changes nothing and runs again next time, so it stops no other.

@@ -4,19 +4,25 @@ import {queryOverview} from '@db/queries/overview';
 import {toDay} from '@domain/calendar/day';
 import type {CoreServices} from '@interfaces/services';
 import {createAppStore} from '@store/appStore';
+import {loadPathProgress} from './path';
 import type {Runtime} from './runtime';
 import {loadSettings} from './settings';
 
 export const openRuntime = async (services: CoreServices): Promise<Runtime> => {
   const database = await services.openDatabase();
   await migrateDatabase(database);
-  const settings = await loadSettings(services.preferences, database);
+  const [settings, pathProgress] = await Promise.all([
+    loadSettings(services.preferences, database),
+    loadPathProgress(services.preferences),
+  ]);
   const today = toDay(services.getNow());
   const overview = await queryOverview(database, settings.homeCurrency, today);
   return {
     services,
     database,
-    store: createAppStore(overview, settings, today),
+    store: createAppStore({...overview, settings, pathProgress, today}),
     writeMutex: new Mutex(),
+    pathMutex: new Mutex(),
+    reminderMutex: new Mutex(),
   };
 };

@@ -1,8 +1,14 @@
 import type {UsageEventName} from '@domain/usage/usageEvents';
+import {advancePath} from './path';
 import type {Runtime} from './runtime';
 
-/** Notes that the user did something. Call it outside `writeMutex`; it never rejects. */
+/**
+ * Notes that the user did something. Call it outside `writeMutex`. It never
+ * rejects, because the caller's own write has already succeeded.
+ */
 export const recordActivity = async (
-  _runtime: Runtime,
-  _activity: UsageEventName,
-): Promise<void> => {};
+  runtime: Runtime,
+  activity: UsageEventName,
+): Promise<void> => {
+  await Promise.allSettled([advancePath(runtime, activity)]);
+};

@@ -10,4 +10,7 @@ export interface Runtime {
   store: AppStore;
   /** The one write queue. It is not reentrant. */
   writeMutex: Mutex;
+  /** These queues are separate, so that neither one delays a save. */
+  pathMutex: Mutex;
+  reminderMutex: Mutex;
 }

@@ -1,5 +1,9 @@
 import {useEffect} from 'react';
 import {runForegroundWork, runNetworkWork} from '@actions/foregroundWork';
+import {
+  requestReminderPermission,
+  syncRemindersOnChange,
+} from '@actions/reminders';
 import {getEndOfDay} from '@domain/calendar/day';
 import {useAppStore} from './useAppStore';
 import {useRuntime} from './useRuntime';
@@ -11,6 +15,10 @@ const MIDNIGHT_MARGIN_MS = 1000;
 export const useForegroundWork = (): void => {
   const runtime = useRuntime();
   const today = useAppStore(state => state.today);
+  const hasReminders = useAppStore(
+    ({accounts, settings}) =>
+      accounts.length > 0 && settings.areRemindersEnabled,
+  );
 
   useEffect(() => {
     const {events} = runtime.services;
@@ -18,6 +26,7 @@ export const useForegroundWork = (): void => {
     const subscriptions = [
       events.onForeground(() => runForegroundWork(runtime)),
       events.onReconnect(() => runNetworkWork(runtime)),
+      syncRemindersOnChange(runtime),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [runtime]);
@@ -28,4 +37,11 @@ export const useForegroundWork = (): void => {
     const timer = setTimeout(() => runForegroundWork(runtime), delayMs);
     return () => clearTimeout(timer);
   }, [runtime, today]);
+
+  // The first reminder exists once onboarding has set a cadence and an account.
+  useEffect(() => {
+    if (hasReminders) {
+      requestReminderPermission(runtime);
+    }
+  }, [runtime, hasReminders]);
 };

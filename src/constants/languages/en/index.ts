@@ -9,6 +9,8 @@ export {flows} from './flows';
 export {home} from './home';
 export {navigation} from './navigation';
 export {onboarding} from './onboarding';
+export {path} from './path';
+export {reminders} from './reminders';
 export {runwayDetail} from './runwayDetail';
 export {transfer} from './transfer';
 export {validation} from './validation';

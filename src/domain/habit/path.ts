@@ -1,0 +1,64 @@
+import type {PathProgress} from './pathProgress';
+import {
+  PATH_STEPS,
+  UNLOCKING_STEPS,
+  type LockKey,
+  type StepKey,
+} from './pathSteps';
+
+export type StepState = 'locked' | 'suggested' | 'done_assisted' | 'mastered';
+
+export interface StepStatus {
+  key: StepKey;
+  /** Counts from 1. */
+  number: number;
+  state: StepState;
+  /** Set only in the `locked` state. */
+  lock: LockKey | null;
+  /** Also true for a locked step whose unlocking step is postponed. */
+  isPostponed: boolean;
+  doneUnaidedAt: number | null;
+}
+
+export const isStepDone = ({state}: StepStatus): boolean =>
+  state === 'done_assisted' || state === 'mastered';
+
+export const listStepStatuses = (
+  {steps}: PathProgress,
+  activeLocks: readonly LockKey[],
+): StepStatus[] =>
+  PATH_STEPS.map(({key, lock}, index) => {
+    const record = steps[key];
+    const status = {
+      key,
+      number: index + 1,
+      lock: null,
+      isPostponed: record?.status === 'postponed',
+      doneUnaidedAt:
+        record?.status === 'mastered' ? record.doneUnaidedAt : null,
+    };
+    if (record && record.status !== 'postponed') {
+      return {...status, state: record.status};
+    }
+    if (lock && activeLocks.includes(lock)) {
+      const isPostponed =
+        status.isPostponed ||
+        steps[UNLOCKING_STEPS[lock]]?.status === 'postponed';
+      return {...status, state: 'locked', lock, isPostponed};
+    }
+    return {...status, state: 'suggested'};
+  });
+
+/** Prefers a step that can be done now. Returns null at the end of the path. */
+export const findNextStep = (
+  statuses: readonly StepStatus[],
+): StepStatus | null => {
+  const remainingSteps = statuses.filter(
+    status => !isStepDone(status) && !status.isPostponed,
+  );
+  return (
+    remainingSteps.find(({state}) => state === 'suggested') ??
+    remainingSteps[0] ??
+    null
+  );
+};
