@@ -1,5 +1,6 @@
 import {runForegroundWork} from '@actions/foregroundWork';
 import type {Runtime} from '@actions/runtime';
+import {reportHabit} from './reports/habitReport';
 import {reportLedger} from './reports/ledgerReport';
 
 /** Runs the app's start-up work, then reads what the screens would show. */
@@ -7,5 +8,6 @@ export const createReport = async (runtime: Runtime) => {
   await runForegroundWork(runtime);
   return {
     ...(await reportLedger(runtime)),
+    ...(await reportHabit(runtime)),
   };
 };

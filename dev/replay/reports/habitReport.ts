@@ -5,7 +5,11 @@ import type {ScheduledNotification} from '@interfaces/notifier';
 
 export const reportHabit = async ({database, services, store}: Runtime) => {
   const {settings, today} = store.getState();
-  const {current, best, freezeCount} = await queryStreak(database, settings.cadence, today);
+  const {current, best, freezeCount} = await queryStreak(
+    database,
+    settings.cadence,
+    today,
+  );
   const notifications = await services.notifier.listScheduled();
   const listTimes = (kind: ScheduledNotification['kind']) =>
     notifications
@@ -14,6 +18,9 @@ export const reportHabit = async ({database, services, store}: Runtime) => {
       .sort();
   return {
     streak: {current, best, freezes: freezeCount},
-    reminders: {streak: listTimes('streak')[0] ?? null, warranty: listTimes('warranty')},
+    reminders: {
+      streak: listTimes('streak')[0] ?? null,
+      warranty: listTimes('warranty'),
+    },
   };
 };
