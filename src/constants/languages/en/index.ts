@@ -8,6 +8,7 @@ export {errors} from './errors';
 export {flows} from './flows';
 export {home} from './home';
 export {navigation} from './navigation';
+export {prices} from './prices';
 export {onboarding} from './onboarding';
 export {path} from './path';
 export {reminders} from './reminders';

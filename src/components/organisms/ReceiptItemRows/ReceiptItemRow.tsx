@@ -1,0 +1,76 @@
+import {AppText} from '@components/atoms/AppText';
+import {Amount} from '@components/molecules/Amount';
+import {ListRow} from '@components/molecules/ListRow';
+import {strings} from '@constants/languages';
+import type {LinePrice} from '@db/queries/prices/linePrices';
+import {formatMoney} from '@domain/money/formatMoney';
+import type {PriceMark} from '@domain/prices/priceMark';
+import {toMoney} from '@domain/prices/toMoney';
+import type {ResolvedItem} from '@domain/receipts/resolvedReceipt';
+import {useAppNavigation} from '@hooks/useAppNavigation';
+import {useShelfPrice} from '@hooks/useShelfPrice';
+import {
+  formatDifference,
+  formatQuantity,
+  formatWithoutTrailingZeros,
+  getChangeColor,
+} from '@utils/formatPrices';
+
+interface ReceiptItemRowProps {
+  item: ResolvedItem;
+  currency: string;
+  price: LinePrice | null;
+  opensProduct: boolean;
+}
+
+const PriceMarkText = ({mark}: {mark: PriceMark}) =>
+  mark.kind === 'changed' ? (
+    <AppText variant="caption" color={getChangeColor(mark.change)}>
+      {formatDifference(mark.change)}
+    </AppText>
+  ) : (
+    <AppText
+      variant="caption"
+      color={mark.kind === 'lowest' ? 'positive' : 'textMuted'}>
+      {strings.prices.marks[mark.kind]}
+    </AppText>
+  );
+
+export const ReceiptItemRow = ({
+  item,
+  currency,
+  price,
+  opensProduct,
+}: ReceiptItemRowProps) => {
+  const navigation = useAppNavigation();
+  const {formatShelfPrice, decimalMark} = useShelfPrice();
+  const productId = opensProduct ? price?.productId : null;
+  const quantityText =
+    item.unit === 'pcs'
+      ? [
+          formatWithoutTrailingZeros(item.quantity, 3, decimalMark),
+          formatMoney(toMoney(item.unitPrice, currency), decimalMark),
+        ].join(' × ')
+      : formatQuantity(item.quantity, item.unit, decimalMark);
+  return (
+    <ListRow
+      title={item.name}
+      subtitle={
+        price && price.unit !== 'pcs'
+          ? `${quantityText} · ${formatShelfPrice(price.pricePerUnit, {currency, unit: price.unit})}`
+          : quantityText
+      }
+      trailing={
+        <>
+          <Amount money={toMoney(item.lineTotal, currency)} />
+          {price && <PriceMarkText mark={price.mark} />}
+        </>
+      }
+      onPress={
+        productId
+          ? () => navigation.push('ProductDetail', {productId})
+          : undefined
+      }
+    />
+  );
+};

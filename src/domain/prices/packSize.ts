@@ -1,0 +1,117 @@
+import {normalizeText} from '../text/normalizeText';
+import {isCapacity} from './capacity';
+
+export interface PackSize {
+  unit: 'kg' | 'l';
+  size: number;
+}
+
+/** What one piece on the receipt cost, in major units. */
+interface PiecePrice {
+  price: number;
+  currency: string;
+}
+
+const UNIT_SPELLINGS: readonly (PackSize & {spellings: string})[] = [
+  {spellings: 'kilograma|kilogram|kgr|kg', unit: 'kg', size: 1},
+  {spellings: 'dkg|dag', unit: 'kg', size: 0.01},
+  {spellings: 'grama|gram|grs|gr|g', unit: 'kg', size: 0.001},
+  {spellings: 'litara|litar|liter|litra|litre|litri', unit: 'l', size: 1},
+  {spellings: 'lit|ltr|lt|l', unit: 'l', size: 1},
+  {spellings: 'dcl|dl', unit: 'l', size: 0.1},
+  {spellings: 'cl', unit: 'l', size: 0.01},
+  {spellings: 'ml', unit: 'l', size: 0.001},
+];
+const UNITS = new Map(
+  UNIT_SPELLINGS.flatMap(({spellings, ...unit}) =>
+    spellings.split('|').map(spelling => [spelling, unit] as const),
+  ),
+);
+
+const NUMBER = '(\\d+(?:[.,]\\d+)?)';
+const UNIT = `(${[...UNITS.keys()].join('|')})(?=x ?\\d|[^a-z']|$)`;
+const NUMBER_THEN_UNIT = new RegExp(`${NUMBER} ?${UNIT}`);
+const UNIT_THEN_NUMBER = new RegExp(
+  `(?<![a-z\\d/])(kg|gr|lt|cl|ml|[gl](?=\\.))\\.? ?${NUMBER}(?![.,]?\\d| ?%|[a-wyz/])`,
+);
+const BONUS_SIZE = new RegExp(`^ ?\\+ ?${NUMBER} ?${UNIT}`);
+const COUNT_BEFORE = /(?<!\d[.,]?)(\d{1,3}) ?(?:kom ?)?x ?$/;
+const COUNT_AFTER =
+  /^\.? ?(?:x ?(\d{1,3})(?![.,]?\d| ?%)|([2-6]) ?(?:cp|cope)\b)/;
+
+/** Weight ranges (`4-9kg`), concentrations (`mg/5ml`) and paper weights (`80g/m2`). */
+const OTHER_MEASURES =
+  /(?<![\d.,])\d{1,2}-\d{1,2} ?kg|mg ?\/ ?[\d.,]* ?(?:ml|g)\b|\d+ ?gr?\/m/g;
+
+const MIN_PACK_SIZE = 0.0001;
+const MAX_PACK_SIZE = 60;
+const MIN_CASE_COUNT = 12;
+/** Tea bags and sachets are lighter than this, and are not sold one by one. */
+const MIN_CASE_ITEM_SIZE = 0.03;
+const MIN_CASE_ITEM_PRICES: Record<string, number> = {EUR: 0.25, ALL: 25};
+
+const normalizeSizeText = (name: string) =>
+  normalizeText(name)
+    .replace(OTHER_MEASURES, ' ')
+    // A Cyrillic multiplication sign is transliterated as `h`.
+    .replace(/[*×]|(?<=\d)h(?=\d)/g, 'x')
+    .replace(
+      /(?<![\d/])([13])\/([248])(?= ?(?:kg|l|lt|lit)\b)/g,
+      (_, numerator, denominator) =>
+        String(Number(numerator) / Number(denominator)),
+    )
+    // `.5l` lacks its zero, and `05l` its decimal mark.
+    .replace(/(?<=^| )[.,0](?=\d{1,3} ?(?:kg|l|lt|lit)\b)/g, '0.');
+
+const toPackSize = (numberText: string, unitText: string): PackSize => {
+  const {unit, size} = UNITS.get(unitText)!;
+  const hasThousandsMark = size < 0.01 && /^[1-9][.,]\d{3}$/.test(numberText);
+  const value = Number(numberText.replace(/[.,]/, hasThousandsMark ? '' : '.'));
+  return {unit, size: value * size};
+};
+
+const findStatedSize = (text: string) => {
+  const numberFirst = NUMBER_THEN_UNIT.exec(text);
+  const match = numberFirst ?? UNIT_THEN_NUMBER.exec(text);
+  if (!match) {
+    return null;
+  }
+  const numberText = match[numberFirst ? 1 : 2]!;
+  const unitText = match[numberFirst ? 2 : 1]!;
+  return {
+    ...toPackSize(numberText, unitText),
+    textBefore: text.slice(0, match.index),
+    textAfter: text.slice(match.index + match[0].length),
+  };
+};
+
+/** A large count is the supplier's case, unless the price could pay for all of it. */
+const isWholesaleCase = (count: number, size: number, paid?: PiecePrice) => {
+  const minItemPrice = paid && MIN_CASE_ITEM_PRICES[paid.currency];
+  const isPaidInFull = minItemPrice && paid.price >= count * minItemPrice;
+  return count >= MIN_CASE_COUNT && size >= MIN_CASE_ITEM_SIZE && !isPaidInFull;
+};
+
+/** Returns the weight or volume of one piece, or null if `name` states none. */
+export const parsePackSize = (
+  name: string,
+  paid?: PiecePrice,
+): PackSize | null => {
+  const text = normalizeSizeText(name);
+  const stated = findStatedSize(text);
+  if (!stated || isCapacity(text, stated.unit, stated.size)) {
+    return null;
+  }
+  const countMatch =
+    COUNT_BEFORE.exec(stated.textBefore) ?? COUNT_AFTER.exec(stated.textAfter);
+  const count = Number(countMatch?.[1] ?? countMatch?.[2] ?? 1);
+  const soldCount = isWholesaleCase(count, stated.size, paid) ? 1 : count;
+  const bonusMatch = BONUS_SIZE.exec(stated.textAfter);
+  const bonus = bonusMatch && toPackSize(bonusMatch[1]!, bonusMatch[2]!);
+  const size =
+    stated.size * soldCount + (bonus?.unit === stated.unit ? bonus.size : 0);
+  // Rounding makes `700ml` and `0.7l` the same number.
+  return size >= MIN_PACK_SIZE && size <= MAX_PACK_SIZE
+    ? {unit: stated.unit, size: Number(size.toFixed(7))}
+    : null;
+};
