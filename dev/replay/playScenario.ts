@@ -9,11 +9,13 @@ import type {ReplayContext, StepHandlers} from './replayContext';
 import type {Scenario, Step, StepType} from './scenario';
 import {ACCOUNT_STEP_HANDLERS} from './steps/accountSteps';
 import {LEDGER_STEP_HANDLERS} from './steps/ledgerSteps';
+import {RECEIPT_STEP_HANDLERS} from './steps/receiptSteps';
 import {SETTINGS_STEP_HANDLERS} from './steps/settingsSteps';
 
 const STEP_HANDLERS: Partial<StepHandlers<StepType>> = {
   ...ACCOUNT_STEP_HANDLERS,
   ...LEDGER_STEP_HANDLERS,
+  ...RECEIPT_STEP_HANDLERS,
   ...SETTINGS_STEP_HANDLERS,
 };
 
@@ -55,7 +57,7 @@ export const playScenario = async (
     cadence: scenario.cadence ?? 'month',
   });
 
-  const context: ReplayContext = {runtime, entries: new Map()};
+  const context: ReplayContext = {runtime, entries: new Map(), receiptIds: new Map()};
   const refusedIndexes: number[] = [];
   for (const [index, step] of scenario.steps.entries()) {
     stepTime = new Date(step.at).getTime();

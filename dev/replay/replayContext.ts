@@ -12,6 +12,8 @@ export interface ReplayContext {
   runtime: Runtime;
   /** By step label: the entry's latest transaction, and the step that describes it. */
   entries: Map<string, {transactionId: number; step: Step}>;
+  /** Receipt ids by step label. */
+  receiptIds: Map<string, string>;
 }
 
 export type StepHandlers<Type extends StepType> = {

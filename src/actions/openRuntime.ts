@@ -22,6 +22,7 @@ export const openRuntime = async (services: CoreServices): Promise<Runtime> => {
     database,
     store: createAppStore({...overview, settings, pathProgress, today}),
     writeMutex: new Mutex(),
+    busyReceiptIds: new Set(),
     pathMutex: new Mutex(),
     reminderMutex: new Mutex(),
   };

@@ -10,6 +10,8 @@ export interface Runtime {
   store: AppStore;
   /** The one write queue. It is not reentrant. */
   writeMutex: Mutex;
+  /** Receipts that a screen or a running lookup holds. Retries skip them. */
+  busyReceiptIds: Set<string>;
   /** These queues are separate, so that neither one delays a save. */
   pathMutex: Mutex;
   reminderMutex: Mutex;

@@ -13,5 +13,7 @@ export {onboarding} from './onboarding';
 export {path} from './path';
 export {reminders} from './reminders';
 export {runwayDetail} from './runwayDetail';
+export {receipts} from './receipts';
+export {scan} from './scan';
 export {transfer} from './transfer';
 export {validation} from './validation';

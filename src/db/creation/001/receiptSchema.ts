@@ -16,6 +16,7 @@ export const RECEIPT_SCHEMA = [
     country TEXT NOT NULL,
     fiscalId TEXT,
     qrText TEXT,
+    sellerTaxId TEXT,
     shopId TEXT REFERENCES shops (id),
     date TEXT NOT NULL,
     time TEXT,
@@ -29,6 +30,7 @@ export const RECEIPT_SCHEMA = [
     purgedAt INTEGER,
     retryCount INTEGER NOT NULL DEFAULT 0,
     nextRetryAt INTEGER,
+    lookupFailure TEXT,
     createdAt INTEGER NOT NULL,
     savedDay TEXT,
     UNIQUE (country, fiscalId)
