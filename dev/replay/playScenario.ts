@@ -57,7 +57,11 @@ export const playScenario = async (
     cadence: scenario.cadence ?? 'month',
   });
 
-  const context: ReplayContext = {runtime, entries: new Map(), receiptIds: new Map()};
+  const context: ReplayContext = {
+    runtime,
+    entries: new Map(),
+    receiptIds: new Map(),
+  };
   const refusedIndexes: number[] = [];
   for (const [index, step] of scenario.steps.entries()) {
     stepTime = new Date(step.at).getTime();

@@ -1,12 +1,20 @@
 import {reloadOverview} from './commitWrite';
 import {refreshRates} from './rates';
+import {cleanUpReceipts} from './receipts/cleanup';
+import {recoverDrafts} from './receipts/drafts';
+import {retryDueReceipts, retryUnreachedReceipts} from './receipts/retries';
 import {syncReminders} from './reminders';
 import type {Runtime} from './runtime';
 
 type Task = (runtime: Runtime) => Promise<unknown>;
 
-const LOCAL_TASKS: Task[] = [reloadOverview, syncReminders];
-const NETWORK_TASKS: Task[] = [refreshRates];
+const LOCAL_TASKS: Task[] = [
+  reloadOverview,
+  syncReminders,
+  recoverDrafts,
+  cleanUpReceipts,
+];
+const NETWORK_TASKS: Task[] = [refreshRates, retryDueReceipts];
 
 // A failed task changes nothing and runs again next time, so it stops no other.
 const runTasks = async (runtime: Runtime, tasks: Task[]) => {
@@ -15,10 +23,10 @@ const runTasks = async (runtime: Runtime, tasks: Task[]) => {
 
 /** Runs when connectivity returns. */
 export const runNetworkWork = (runtime: Runtime): Promise<void> =>
-  runTasks(runtime, NETWORK_TASKS);
+  runTasks(runtime, [...NETWORK_TASKS, retryUnreachedReceipts]);
 
 /** Runs at start-up and on each return to the app. */
 export const runForegroundWork = async (runtime: Runtime): Promise<void> => {
   await runTasks(runtime, LOCAL_TASKS);
-  await runNetworkWork(runtime);
+  await runTasks(runtime, NETWORK_TASKS);
 };

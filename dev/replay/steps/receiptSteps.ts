@@ -92,7 +92,11 @@ export const RECEIPT_STEP_HANDLERS: StepHandlers<'receipt' | 'warranty'> = {
     if (step.payFrom) {
       await logReceiptTotal(runtime, receiptId, {
         accountId: getAccountByName(runtime, step.payFrom).id,
-        categoryId: await getOrCreateCategoryId(runtime, 'Groceries', 'expense'),
+        categoryId: await getOrCreateCategoryId(
+          runtime,
+          'Groceries',
+          'expense',
+        ),
       });
     }
   },

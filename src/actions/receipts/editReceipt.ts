@@ -86,7 +86,9 @@ export const deleteReceipt = async (
       : null;
     const reversal =
       expense &&
-      (await prepareLedgerWrite(runtime, [{originalId: expense.transactionId}]));
+      (await prepareLedgerWrite(runtime, [
+        {originalId: expense.transactionId},
+      ]));
     return [
       ...(reversal?.statements ?? []),
       ...(await prepareReceiptItemDeletes(database, receiptId)),

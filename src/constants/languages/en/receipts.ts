@@ -133,7 +133,9 @@ export const receipts = {
     ended: (date: string) => `Ended on ${date}`,
     reminderOn: (date: string) => `Reminder on ${date}`,
     daysLeft: (dayCount: number) =>
-      dayCount === 0 ? 'Today is its last day' : `${formatCount(dayCount, 'day')} left`,
+      dayCount === 0
+        ? 'Today is its last day'
+        : `${formatCount(dayCount, 'day')} left`,
     noReminder: 'No reminder is due',
     keptHint: 'Auto-delete never touches a receipt with a warranty.',
     tooEarly: 'Choose a day after the purchase.',
@@ -157,7 +159,8 @@ export const receipts = {
     never: 'Never',
     formatAge: (monthCount: number) => formatCount(monthCount, 'month'),
     offTitle: 'Everything is kept',
-    onTitle: (monthCount: number) => `Kept for ${formatCount(monthCount, 'month')}`,
+    onTitle: (monthCount: number) =>
+      `Kept for ${formatCount(monthCount, 'month')}`,
     statusOff: 'Auto-delete is off',
     statusOn: 'Auto-delete is on',
     goesTitle: 'What goes',
