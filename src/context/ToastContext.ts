@@ -4,6 +4,8 @@ export interface Toast {
   message: string;
   detail?: string;
   isError?: boolean;
+  /** Stays until it is dismissed, as an error does. */
+  isPersistent?: boolean;
   action?: {label: string; onPress(): void};
 }
 

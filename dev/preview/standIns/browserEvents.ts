@@ -10,11 +10,22 @@ export const sendEntryEvent = (event: EntryEvent): void => {
   channel.close();
 };
 
+// As on a phone, events wait until the app listens.
+const bufferedEvents: EntryEvent[] = [];
+const bufferEvent = (event: EntryEvent) => {
+  bufferedEvents.push(event);
+};
+let entryListener = bufferEvent;
+new BroadcastChannel(ENTRY_CHANNEL_NAME).onmessage = ({data}) =>
+  entryListener(data);
+
 export const browserEvents: SystemEvents = {
   onEntry: listener => {
-    const channel = new BroadcastChannel(ENTRY_CHANNEL_NAME);
-    channel.onmessage = ({data}: MessageEvent<EntryEvent>) => listener(data);
-    return () => channel.close();
+    entryListener = listener;
+    bufferedEvents.splice(0).forEach(event => listener(event));
+    return () => {
+      entryListener = bufferEvent;
+    };
   },
 
   // On a phone, these conditions change while the user is in another app.

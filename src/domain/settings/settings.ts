@@ -20,6 +20,8 @@ const createSettingsSchema = (defaultHomeCurrency: string) =>
     receiptAutoDeleteMonths: z.int().min(1).max(120).nullable().catch(null),
     themeMode: z.enum(THEME_MODES).catch('system'),
     isUsageSharingEnabled: z.boolean().catch(false),
+    /** The copied receipt link that was last offered, so that it is offered once. */
+    lastOfferedFiscalId: z.string().nullable().catch(null),
     lastBackupAt: z.number().nullable().catch(null),
   });
 

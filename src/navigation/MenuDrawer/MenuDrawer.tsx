@@ -6,6 +6,7 @@ import {widthPercentageToDP} from 'react-native-responsive-screen';
 import {strings} from '@constants/languages';
 import {useColors} from '@hooks/useColors';
 import type {MenuParams} from '@interfaces/routes';
+import {useEntryPoints} from '../entryPoints/useEntryPoints';
 import {MenuContent} from './partials/MenuContent';
 import {MENU_ROUTES} from './routes';
 
@@ -18,6 +19,7 @@ const renderContent = (props: DrawerContentComponentProps) => (
 
 export const MenuDrawer = () => {
   const colors = useColors();
+  useEntryPoints();
   return (
     <Drawer.Navigator
       drawerContent={renderContent}

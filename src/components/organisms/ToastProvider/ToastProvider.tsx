@@ -26,8 +26,7 @@ export const ToastProvider = ({children}: PropsWithChildren) => {
     AccessibilityInfo.announceForAccessibility(
       `${toast.message} ${toast.detail ?? ''}`,
     );
-    // An error stays until it is dismissed.
-    if (!toast.isError) {
+    if (!toast.isError && !toast.isPersistent) {
       const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
       return () => clearTimeout(timer);
     }

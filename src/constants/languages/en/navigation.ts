@@ -40,6 +40,13 @@ export const navigation = {
   },
   menuRunway: (value: string) => `${value} of runway`,
   menuTagline: 'Your money, in days',
+  copiedLink: {
+    message: 'You copied a receipt link',
+    open: 'Open',
+    unreadMessage: 'You copied a link',
+    unreadDetail: 'If it’s a receipt, add it here.',
+    paste: 'Paste',
+  },
   add: 'Add',
   addTitle: 'What’s new?',
   quickActions: {

@@ -1,0 +1,32 @@
+import {queryFirstRow} from '@db/sql';
+import {findReceiptLink} from '@domain/receipts/link';
+import type {Runtime} from './runtime';
+import {updateSettings} from './settings';
+
+/**
+ * Returns the receipt link in `clipboardText` and marks it as offered. Returns
+ * null if there is none, or if it was already offered or saved.
+ */
+export const claimCopiedLink = async (
+  runtime: Runtime,
+  clipboardText: string,
+): Promise<string | null> => {
+  const result = findReceiptLink(clipboardText);
+  if (result.status !== 'supported') {
+    return null;
+  }
+  const {country, fiscalId, officialUrl} = result.link;
+  const savedReceipt = await queryFirstRow(
+    runtime.database,
+    'SELECT id FROM receipts WHERE country = ? AND fiscalId = ?',
+    [country, fiscalId],
+  );
+  if (
+    savedReceipt ||
+    runtime.store.getState().settings.lastOfferedFiscalId === fiscalId
+  ) {
+    return null;
+  }
+  await updateSettings(runtime, {lastOfferedFiscalId: fiscalId});
+  return officialUrl;
+};
