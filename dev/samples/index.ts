@@ -1,3 +1,4 @@
+import {DEBT_SAMPLES} from './debtSamples';
 import {LIFE_SAMPLE} from './life/lifeSample';
 import {RUNWAY_SAMPLES} from './runwaySamples';
 import type {Sample} from './sample';
@@ -6,4 +7,5 @@ export const SAMPLES: Sample[] = [
   // In the order that the panel lists them.
   LIFE_SAMPLE,
   ...RUNWAY_SAMPLES,
+  ...DEBT_SAMPLES,
 ];
