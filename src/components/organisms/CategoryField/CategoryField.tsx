@@ -5,6 +5,7 @@ import {FieldFrame} from '@components/molecules/FieldFrame';
 import {IconGrid, IconGridCell} from '@components/molecules/IconGrid';
 import {getCategoryIcon} from '@constants/icons/categoryIcons';
 import {strings} from '@constants/languages';
+import type {CategorySuggestion} from '@db/queries/categorySuggestion';
 import type {CategoryType} from '@domain/ledger/category';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
@@ -17,6 +18,8 @@ interface CategoryFieldProps<
 > extends FieldBinding<Values, Output, string | null> {
   type: CategoryType;
   label?: string;
+  /** While it is the selected category, the label says where it came from. */
+  suggestion?: CategorySuggestion | null;
   /** Fires when the user, rather than the form, changes the value. */
   onSelect?(categoryId: string | null): void;
 }
@@ -27,6 +30,7 @@ export const CategoryField = <Values extends FieldValues, Output>({
   name,
   type,
   label = strings.common.fields.category,
+  suggestion,
   onSelect,
 }: CategoryFieldProps<Values, Output>) => {
   const navigation = useAppNavigation();
@@ -55,8 +59,13 @@ export const CategoryField = <Values extends FieldValues, Output>({
     }
   }, [isNewCategorySaved]);
 
+  const selectedCategory = categories.find(({id}) => id === field.value);
+  const fullLabel =
+    suggestion && suggestion.categoryId === selectedCategory?.id
+      ? `${label}: ${strings.categories.suggested[suggestion.origin](selectedCategory.name)}`
+      : label;
   return (
-    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+    <FieldFrame label={fullLabel} errorMessage={fieldState.error?.message}>
       <IconGrid>
         {categories.map(category => (
           <IconGridCell

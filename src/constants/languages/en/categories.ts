@@ -52,5 +52,4 @@ export const categories = {
     previousEntry: (name: string) => `${name}, the same as last time`,
     source: (name: string) => `${name}, suggested by the name`,
   },
-  labelWithSuggestion: (suggestion: string) => `Category: ${suggestion}`,
 };
