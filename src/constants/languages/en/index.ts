@@ -6,6 +6,7 @@ export {debts} from './debts';
 export {device} from './device';
 export {errors} from './errors';
 export {flows} from './flows';
+export {history} from './history';
 export {home} from './home';
 export {navigation} from './navigation';
 export {prices} from './prices';

@@ -1,0 +1,89 @@
+import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import {useMemo, useRef, type ReactNode} from 'react';
+import type {SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {EmptyState} from '@components/molecules/EmptyState';
+import {QueryBoundary} from '@components/molecules/QueryBoundary';
+import {strings} from '@constants/languages';
+import {groupBy} from '@domain/collections';
+import type {HistoryFilter, HistoryLine} from '@domain/history/historyLine';
+import {useAppStore} from '@hooks/useAppStore';
+import {formatRelativeDay} from '@utils/formatDate';
+import {GroupedList} from '../GroupedList';
+import {ReversalSheet, useReversal} from '../ReversalSheet';
+import {SwipeableLineRow} from './SwipeableLineRow';
+import {useHistoryPages} from './useHistoryPages';
+
+interface HistoryListProps {
+  filter: HistoryFilter;
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  /** Offered when no line matches. */
+  onClearFilter?(): void;
+}
+
+const text = strings.history;
+const getLineKey = ({id}: HistoryLine) => String(id);
+
+/** A virtualised page body: the lines that match `filter`, grouped by day. */
+export const HistoryList = ({
+  filter,
+  header,
+  onClearFilter,
+}: HistoryListProps) => {
+  const today = useAppStore(state => state.today);
+  const accountCount = useAppStore(({accounts}) => accounts.length);
+  const {query, loadNextPage} = useHistoryPages(filter);
+  const reversal = useReversal();
+  const openRowRef = useRef<SwipeableMethods>(null);
+
+  const {data} = query;
+  const showsAccount = accountCount > 1 && !data?.filter.accountId;
+  const sections = useMemo(() => {
+    const lines = data?.pages.flatMap(page => page.lines) ?? [];
+    return [...groupBy(lines, line => line.date)].map(([day, dayLines]) => ({
+      key: day,
+      title: formatRelativeDay(day, today),
+      data: dayLines,
+    }));
+  }, [data, today]);
+
+  return (
+    <>
+      <GroupedList
+        sections={sections}
+        getKey={getLineKey}
+        header={header}
+        onEndReached={loadNextPage}
+        renderRow={line => (
+          <SwipeableLineRow
+            line={line}
+            showsAccount={showsAccount}
+            openRowRef={openRowRef}
+            onReverse={reversal.requestReversal}
+          />
+        )}
+        footer={
+          sections.length === 0 && (
+            <QueryBoundary query={query}>
+              {() => (
+                <EmptyState
+                  icon={faMagnifyingGlass}
+                  tint="grey"
+                  title={text.noMatchTitle}
+                  message={text.noMatch}
+                  action={
+                    onClearFilter && {
+                      label: text.clearFilters,
+                      onPress: onClearFilter,
+                    }
+                  }
+                />
+              )}
+            </QueryBoundary>
+          )
+        }
+      />
+      <ReversalSheet reversal={reversal} />
+    </>
+  );
+};

@@ -1,0 +1,2 @@
+export {ReversalSheet} from './ReversalSheet';
+export {useReversal} from './useReversal';
