@@ -143,5 +143,31 @@ export const path = {
   locks,
   states,
   addEarlierBalance: 'Add an earlier balance',
-  stepCount: (count: number) => formatCount(count, 'step'),
+  nextStep: (number: number, stepCount: number) =>
+    `Next step · ${number} of ${stepCount}`,
+  postpone: 'Not now',
+  postponed: 'Step put off',
+  postponedDetail: 'It waits in Your path.',
+  noRunway:
+    'Your runway reads “—” until there are 14 days of history. Know an earlier balance? Then you can have it today.',
+  runwayIsReady:
+    'Your runway reads “—”, but its 14 days of history have passed. One balance update will show it.',
+  endEyebrow: (doneCount: number, stepCount: number) =>
+    `Your path · ${doneCount} of ${stepCount}`,
+  completeTitle: 'You’ve walked the whole path',
+  caughtUpTitle: 'That’s the path, for now',
+  completeMessage: 'From here, a few minutes a month keeps your runway true.',
+  caughtUpMessage: (postponedCount: number) =>
+    `You put off ${formatCount(postponedCount, 'step')}. Pick up again whenever you like.`,
+  doneCaption: 'Steps done',
+  doneCount: (doneCount: number, stepCount: number) =>
+    `${doneCount} of ${stepCount}`,
+  masteredCount: (count: number) => `${count} mastered`,
+  masteryRule: 'A step is mastered once you do it on your own, without the card.',
+  nextBadge: 'Next',
+  postponedBadge: 'Put off',
+  resume: 'Resume',
+  resumed: 'Back on your path',
+  assistedDetail: 'Do it once on your own to master it.',
+  masteredDetail: (date: string) => `On your own since ${date}`,
 };
