@@ -5,6 +5,7 @@ import {recoverDrafts} from './receipts/drafts';
 import {retryDueReceipts, retryUnreachedReceipts} from './receipts/retries';
 import {syncReminders} from './reminders';
 import type {Runtime} from './runtime';
+import {sendUsageCounts} from './usage';
 
 type Task = (runtime: Runtime) => Promise<unknown>;
 
@@ -14,7 +15,7 @@ const LOCAL_TASKS: Task[] = [
   recoverDrafts,
   cleanUpReceipts,
 ];
-const NETWORK_TASKS: Task[] = [refreshRates, retryDueReceipts];
+const NETWORK_TASKS: Task[] = [refreshRates, retryDueReceipts, sendUsageCounts];
 
 // A failed task changes nothing and runs again next time, so it stops no other.
 const runTasks = async (runtime: Runtime, tasks: Task[]) => {

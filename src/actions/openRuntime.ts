@@ -25,5 +25,6 @@ export const openRuntime = async (services: CoreServices): Promise<Runtime> => {
     busyReceiptIds: new Set(),
     pathMutex: new Mutex(),
     reminderMutex: new Mutex(),
+    usageMutex: new Mutex(),
   };
 };

@@ -1,6 +1,7 @@
 import type {UsageEventName} from '@domain/usage/usageEvents';
 import {advancePath} from './path';
 import type {Runtime} from './runtime';
+import {countUsageEvent} from './usage';
 
 /**
  * Notes that the user did something. Call it outside `writeMutex`. It never
@@ -10,5 +11,8 @@ export const recordActivity = async (
   runtime: Runtime,
   activity: UsageEventName,
 ): Promise<void> => {
-  await Promise.allSettled([advancePath(runtime, activity)]);
+  await Promise.allSettled([
+    advancePath(runtime, activity),
+    countUsageEvent(runtime, activity),
+  ]);
 };

@@ -12,7 +12,8 @@ export interface Runtime {
   writeMutex: Mutex;
   /** Receipts that a screen or a running lookup holds. Retries skip them. */
   busyReceiptIds: Set<string>;
-  /** These queues are separate, so that neither one delays a save. */
+  /** These queues are separate, so that none of them delays a save. */
   pathMutex: Mutex;
   reminderMutex: Mutex;
+  usageMutex: Mutex;
 }

@@ -10,6 +10,7 @@ import type {Preferences} from '@interfaces/preferences';
 import {refreshStore} from './commitWrite';
 import {recordActivity} from './recordActivity';
 import type {Runtime} from './runtime';
+import {clearUsageCounts} from './usage';
 
 export const SETTINGS_KEY = 'settings';
 
@@ -51,4 +52,13 @@ export const setLens = async (runtime: Runtime, lens: Lens): Promise<void> => {
     runtime.store.setState({settings: await writeSettings(runtime, {lens})}),
   );
   await recordActivity(runtime, 'lensChanged');
+};
+
+/** Either change drops the counts that have not been sent. */
+export const setUsageSharing = async (
+  runtime: Runtime,
+  isUsageSharingEnabled: boolean,
+): Promise<void> => {
+  await clearUsageCounts(runtime);
+  await updateSettings(runtime, {isUsageSharingEnabled});
 };

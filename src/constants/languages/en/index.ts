@@ -1,4 +1,5 @@
 export {accounts} from './accounts';
+export {backup} from './backup';
 export {balance} from './balance';
 export {categories} from './categories';
 export {common} from './common';
@@ -18,5 +19,6 @@ export {reminders} from './reminders';
 export {runwayDetail} from './runwayDetail';
 export {scan} from './scan';
 export {streak} from './streak';
+export {settings} from './settings';
 export {transfer} from './transfer';
 export {validation} from './validation';
