@@ -1,5 +1,5 @@
 import type {Runtime} from '@actions/runtime';
-import {queryScanStreak} from '@db/queries/streaks';
+import {queryReceiptStats} from '@db/queries/streaks';
 import {queryFirstRow} from '@db/sql';
 
 export const reportReceipts = async ({database, store}: Runtime) => {
@@ -8,6 +8,6 @@ export const reportReceipts = async ({database, store}: Runtime) => {
     `SELECT COUNT(*) AS count, COUNT(officialUrl) AS withLink
     FROM receipts WHERE status <> 'draft'`,
   );
-  const {current} = await queryScanStreak(database, store.getState().today);
-  return {receipts: {...counts, weeklyStreak: current}};
+  const {streak} = await queryReceiptStats(database, store.getState().today);
+  return {receipts: {...counts, weeklyStreak: streak.current}};
 };

@@ -5,6 +5,7 @@ import {DERIVED_LEDGER_SCHEMA} from './001/derivedLedgerSchema';
 import {LEDGER_SCHEMA} from './001/ledgerSchema';
 import {PRICE_SCHEMA} from './001/priceSchema';
 import {RECEIPT_SCHEMA} from './001/receiptSchema';
+import {STREAK_SCHEMA} from './001/streakSchema';
 
 /** Index N upgrades schema version N to N + 1. A released migration never changes. */
 const MIGRATIONS: readonly string[][] = [
@@ -12,6 +13,7 @@ const MIGRATIONS: readonly string[][] = [
     ...CATEGORY_SCHEMA,
     ...LEDGER_SCHEMA,
     ...DERIVED_LEDGER_SCHEMA,
+    ...STREAK_SCHEMA,
     ...RECEIPT_SCHEMA,
     ...PRICE_SCHEMA,
   ],

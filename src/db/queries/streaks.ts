@@ -1,4 +1,6 @@
-import type {Day} from '@domain/calendar/day';
+import {toDayIndex, type Day, type Month} from '@domain/calendar/day';
+import {sumBy} from '@domain/collections';
+import {getPeriodFirstDay} from '@domain/habit/period';
 import {
   calculateScanStreak,
   calculateStreak,
@@ -6,43 +8,51 @@ import {
 } from '@domain/habit/streak';
 import type {Cadence} from '@domain/settings/settings';
 import type {Database} from '@interfaces/database';
-import {queryValue} from '../sql';
-
-const SAVED_RECEIPTS_SQL = `FROM receipts
-  WHERE status IN ('pending', 'unresolved', 'saved')`;
-
-/** Returns the `day` column of `daysSql` as ascending day indexes. */
-const queryDayIndexes = async (database: Database, daysSql: string) => {
-  // One joined value crosses the native bridge faster than thousands of rows.
-  const joinedIndexes = await queryValue<string>(
-    database,
-    `SELECT group_concat(strftime('%s', day) / 86400) AS value FROM (${daysSql})`,
-  );
-  return (joinedIndexes?.split(',') ?? [])
-    .map(Number)
-    .sort((left, right) => left - right);
-};
 
 export const queryStreak = async (
   database: Database,
   cadence: Cadence,
   today: Day,
 ): Promise<Streak> => {
-  const keptDayIndexes = await queryDayIndexes(
-    database,
-    `SELECT DISTINCT createdDay AS day FROM transactions
-    WHERE kind IN ('balance', 'income')`,
+  const rows = await database.query<{month: Month; dayMask: number}>(
+    'SELECT month, dayMask FROM kept_days ORDER BY month',
   );
+  const keptDayIndexes: number[] = [];
+  for (const {month, dayMask} of rows) {
+    let dayIndex = toDayIndex(`${month}-01`);
+    for (let bits = dayMask; bits > 0; dayIndex++) {
+      const lowestBit = bits % 2;
+      if (lowestBit === 1) {
+        keptDayIndexes.push(dayIndex);
+      }
+      bits = (bits - lowestBit) / 2;
+    }
+  }
   return calculateStreak(keptDayIndexes, cadence, today);
 };
 
-export const queryScanStreak = async (
+export interface ReceiptStats {
+  receiptCount: number;
+  thisWeekCount: number;
+  streak: Streak;
+}
+
+export const queryReceiptStats = async (
   database: Database,
   today: Day,
-): Promise<Streak> => {
-  const savedDayIndexes = await queryDayIndexes(
-    database,
-    `SELECT DISTINCT savedDay AS day ${SAVED_RECEIPTS_SQL}`,
+): Promise<ReceiptStats> => {
+  const weeks = await database.query<{monday: Day; count: number}>(
+    `SELECT date(savedDay, '-6 days', 'weekday 1') AS monday, COUNT(*) AS count
+    FROM receipts WHERE status <> 'draft' GROUP BY monday ORDER BY monday`,
   );
-  return calculateScanStreak(savedDayIndexes, today);
+  const streak = calculateScanStreak(
+    weeks.map(({monday}) => toDayIndex(monday)),
+    today,
+  );
+  const thisMonday = getPeriodFirstDay(streak.runningIndex, 'week');
+  return {
+    receiptCount: sumBy(weeks, ({count}) => count),
+    thisWeekCount: weeks.find(({monday}) => monday === thisMonday)?.count ?? 0,
+    streak,
+  };
 };
