@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import {getAccount} from '@domain/ledger/account';
 import type {FlowEntry} from '@domain/ledger/entry';
+import type {Transaction} from '@domain/ledger/transaction';
+import {formatAmountInput} from '@domain/money/formatMoney';
+import type {DecimalMark} from '@domain/money/parseAmount';
 import {
   createAmountField,
   createDateField,
@@ -27,6 +30,8 @@ export interface FlowFormValues {
   receiptId: string | null;
 }
 
+const kindField = z.enum(['income', 'expense', 'refund']);
+
 export const createFlowSchema: FormSchemaFactory<FlowFormValues, FlowEntry> = (
   values,
   context,
@@ -34,7 +39,7 @@ export const createFlowSchema: FormSchemaFactory<FlowFormValues, FlowEntry> = (
   const account = getAccount(context.accounts, values.accountId);
   return z
     .object({
-      kind: z.enum(['income', 'expense', 'refund']),
+      kind: kindField,
       accountId: z.string(),
       amount: createAmountField(values.currency, context),
       currency: currencyField,
@@ -55,4 +60,32 @@ export const createFlowSchema: FormSchemaFactory<FlowFormValues, FlowEntry> = (
       amount: accountAmount ?? amount,
       foreignMoney: accountAmount === null ? null : {amount, currency},
     }));
+};
+
+/** Returns the values that would save `flow` again, for a correction. */
+export const toFlowFormValues = (
+  flow: Transaction,
+  decimalMark: DecimalMark,
+): FlowFormValues => {
+  const {foreignMoney, date, source, categoryId, note, isOneOff, receiptId} =
+    flow;
+  const [line] = flow.lines;
+  const accountMoney = {amount: Math.abs(line.amount), currency: line.currency};
+  const money = foreignMoney ?? accountMoney;
+  return {
+    kind: kindField.parse(flow.kind),
+    accountId: line.accountId!,
+    amount: formatAmountInput(money, decimalMark),
+    currency: money.currency,
+    accountAmount: foreignMoney
+      ? formatAmountInput(accountMoney, decimalMark)
+      : '',
+    date,
+    source,
+    categoryId,
+    note,
+    isOneOff,
+    isInBalance: false,
+    receiptId,
+  };
 };

@@ -34,8 +34,9 @@ export const flows = {
   kinds: {expense, income, refund},
   notePlaceholder: 'What for? (optional)',
   accountAmountHint: 'Type the amount that your account shows.',
-  balanceAfter: (amount: string) => `Balance after saving: ${amount}`,
-  owedAfter: (amount: string) => `Owed after saving: ${amount}`,
+  balance: (amount: string) => `Balance ${amount}`,
+  balanceChange: (before: string, after: string) =>
+    `Balance ${before} → ${after}`,
   isRefund: 'Refund',
   isRefundHint: 'This money came back to you.',
 };

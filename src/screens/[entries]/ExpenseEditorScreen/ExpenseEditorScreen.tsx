@@ -1,3 +1,8 @@
-import {Page} from '@components/templates/Page';
+import type {RootScreenProps} from '@interfaces/routes';
+import {FlowEditor} from '../FlowEditor';
 
-export const ExpenseEditorScreen = () => <Page title="ExpenseEditor" />;
+export const ExpenseEditorScreen = ({
+  route,
+}: RootScreenProps<'ExpenseEditor'>) => (
+  <FlowEditor type="expense" {...route.params} />
+);

@@ -1,3 +1,8 @@
-import {Page} from '@components/templates/Page';
+import type {RootScreenProps} from '@interfaces/routes';
+import {FlowEditor} from '../FlowEditor';
 
-export const IncomeEditorScreen = () => <Page title="IncomeEditor" />;
+export const IncomeEditorScreen = ({
+  route,
+}: RootScreenProps<'IncomeEditor'>) => (
+  <FlowEditor type="income" {...route.params} />
+);

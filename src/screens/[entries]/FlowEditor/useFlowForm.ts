@@ -1,0 +1,68 @@
+import {useWatch} from 'react-hook-form';
+import {createFlowSchema, type FlowFormValues} from '@actions/forms/flowForm';
+import {getFormContext} from '@actions/forms/formSchema';
+import {getAccount} from '@domain/ledger/account';
+import type {FlowEntry} from '@domain/ledger/entry';
+import {listFlowAccounts} from '@domain/ledger/flowAccounts';
+import {useAppStore} from '@hooks/useAppStore';
+import {useChangePreview} from '@hooks/useChangePreview';
+import {useConvertedAmountText} from '@hooks/useConvertedAmountText';
+import {usePrefill} from '@hooks/usePrefill';
+import {useRuntime} from '@hooks/useRuntime';
+import {
+  useFormOutput,
+  useSchemaForm,
+  type SchemaForm,
+} from '@hooks/useSchemaForm';
+import {getInitialValues, type FlowSetup} from './flowSetup';
+
+export type FlowSchemaForm = SchemaForm<FlowFormValues, FlowEntry>;
+
+export const useFlowForm = (setup: FlowSetup) => {
+  const {original, receipt} = setup;
+  const runtime = useRuntime();
+  const accounts = useAppStore(state => state.accounts);
+  const currentRunway = useAppStore(state => state.runway);
+  const form = useSchemaForm(
+    createFlowSchema,
+    getInitialValues(setup, getFormContext(runtime)),
+  );
+  const [kind, accountId, amountText, currency, date] = useWatch({
+    control: form.control,
+    name: ['kind', 'accountId', 'amount', 'currency', 'date'],
+  });
+  const account = getAccount(accounts, accountId);
+
+  const markCurrencyEdited = usePrefill(form, 'currency', account.currency, {
+    scope: setup.type,
+    keepsInitialValue: Boolean(original ?? receipt?.currency),
+  });
+  const markAccountAmountEdited = usePrefill(
+    form,
+    'accountAmount',
+    useConvertedAmountText(amountText, currency, account.currency, date),
+    {
+      // A corrected amount makes the stored conversion out of date.
+      scope: currency + account.currency + (original ? amountText : ''),
+      keepsInitialValue: original !== undefined,
+    },
+  );
+  const preview = useChangePreview(
+    [useFormOutput(form, createFlowSchema)],
+    original?.id,
+  );
+
+  return {
+    form,
+    kind,
+    date,
+    account,
+    accounts: listFlowAccounts(accounts, accountId),
+    isForeign: currency !== account.currency,
+    plan: preview.data?.plan,
+    // Shown before an amount is typed too, so that the fields do not shift.
+    runway: preview.error ? undefined : (preview.data?.runway ?? currentRunway),
+    markCurrencyEdited,
+    markAccountAmountEdited,
+  };
+};
