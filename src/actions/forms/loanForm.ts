@@ -1,6 +1,12 @@
 import {z} from 'zod';
 import {strings} from '@constants/languages';
+import type {Day} from '@domain/calendar/day';
+import {getAccount, type LoanAccount} from '@domain/ledger/account';
+import {acceptsFlows} from '@domain/ledger/flowAccounts';
+import {getAmountOwed, type LoanState} from '@domain/ledger/loan';
 import {MAX_APR} from '@domain/limits';
+import {formatAmountInput} from '@domain/money/formatMoney';
+import type {DecimalMark} from '@domain/money/parseAmount';
 import type {NewAccount} from '../accounts';
 import {
   createAmountField,
@@ -31,24 +37,60 @@ const aprField = z
   .transform(Number)
   .pipe(z.number().max(MAX_APR, aprMessage));
 
-export const createLoanSchema: FormSchemaFactory<LoanFormValues, NewAccount> = (
-  {currency},
-  context,
-) =>
-  z
-    .object({
-      name: nameField,
-      currency: currencyField,
-      owed: createAmountField(currency, context, 'nonNegative'),
-      apr: aprField,
-      monthlyPayment: createAmountField(currency, context, 'nonNegative'),
-      payingAccountId: z.string().min(1, strings.validation.missingAccount),
-      date: createDateField(context),
-      isInRunway: z.boolean(),
-    })
-    .transform(({owed, apr, monthlyPayment, payingAccountId, ...fields}) => ({
-      ...fields,
-      kind: 'debt' as const,
-      balance: 0 - owed,
-      loan: {apr, monthlyPayment, payingAccountId},
-    }));
+type LoanSchemaFactory = FormSchemaFactory<
+  LoanFormValues,
+  NewAccount & LoanState
+>;
+
+const createSchemaFactory =
+  (name: z.ZodString): LoanSchemaFactory =>
+  ({currency}, context) =>
+    z
+      .object({
+        name,
+        currency: currencyField,
+        owed: createAmountField(currency, context, 'nonNegative'),
+        apr: aprField,
+        monthlyPayment: createAmountField(currency, context, 'nonNegative'),
+        payingAccountId: z
+          .string()
+          .refine(
+            id => acceptsFlows(getAccount(context.accounts, id)),
+            strings.validation.missingAccount,
+          ),
+        date: createDateField(context),
+        isInRunway: z.boolean(),
+      })
+      .transform(({owed, apr, monthlyPayment, payingAccountId, ...fields}) => ({
+        ...fields,
+        kind: 'debt' as const,
+        balance: 0 - owed,
+        loan: {apr, monthlyPayment, payingAccountId},
+      }));
+
+export const createLoanSchema = createSchemaFactory(nameField);
+
+/** Accepts any name, so that the figures can be shown before one is typed. */
+export const createLoanPreviewSchema = createSchemaFactory(z.string());
+
+export const formatApr = (apr: number, decimalMark: DecimalMark): string =>
+  String(apr).replace('.', decimalMark);
+
+export const toLoanFormValues = (
+  {name, currency, balance, isInRunway, loan}: LoanAccount,
+  today: Day,
+  decimalMark: DecimalMark,
+): LoanFormValues => {
+  const formatInput = (amount: number) =>
+    formatAmountInput({amount, currency}, decimalMark);
+  return {
+    name,
+    currency,
+    owed: formatInput(getAmountOwed(balance)),
+    apr: formatApr(loan.apr, decimalMark),
+    monthlyPayment: formatInput(loan.monthlyPayment),
+    payingAccountId: loan.payingAccountId,
+    date: today,
+    isInRunway,
+  };
+};

@@ -2,6 +2,9 @@ import {z} from 'zod';
 import {strings} from '@constants/languages';
 import {getAccount} from '@domain/ledger/account';
 import type {TransferEntry} from '@domain/ledger/entry';
+import type {Transaction} from '@domain/ledger/transaction';
+import {formatAmountInput} from '@domain/money/formatMoney';
+import type {DecimalMark} from '@domain/money/parseAmount';
 import {createAmountField, createDateField, hiddenAmountField} from './fields';
 import type {FormSchemaFactory} from './formSchema';
 
@@ -51,4 +54,29 @@ export const createPaymentSchema: FormSchemaFactory<
       targetAccountId: loanId,
       targetAmount: amount - interest,
     }));
+};
+
+/** Returns the values that would save the payment again, for a correction. */
+export const toPaymentFormValues = (
+  {lines, foreignMoney, date, isOneOff}: Transaction,
+  decimalMark: DecimalMark,
+): PaymentFormValues => {
+  const payingLine = lines[0];
+  const loanLine = lines[1]!;
+  const paidMoney = {...payingLine, amount: -payingLine.amount};
+  const isForeign = payingLine.currency !== loanLine.currency;
+  const money = isForeign ? (foreignMoney ?? loanLine) : paidMoney;
+  return {
+    loanId: loanLine.accountId!,
+    accountId: payingLine.accountId!,
+    amount: formatAmountInput(money, decimalMark),
+    interest: formatAmountInput(
+      {...money, amount: money.amount - loanLine.amount},
+      decimalMark,
+    ),
+    accountAmount: isForeign ? formatAmountInput(paidMoney, decimalMark) : '',
+    date,
+    isOneOff,
+    isInBalance: false,
+  };
 };

@@ -6,11 +6,10 @@ export const debts = {
     'Have a loan or a credit card? Add it to see what it costs each month, in money and in days.',
   addLoan: 'Add a loan',
   addCard: 'Add a card',
-  loans: 'Loans',
-  cards: 'Cards',
   notInRunway: 'Not in runway',
   summary: {
     owed: 'You owe in all',
+    service: 'Payments a month',
     due: (amount: string) =>
       `${amount} is due within 30 days, and is set aside from your runway.`,
     dueInDays: (amount: string, duration: string) =>
@@ -23,10 +22,9 @@ export const debts = {
   figures: {
     interest: 'Interest a month',
     service: 'Payment a month',
-    drag: 'Drag a month',
-    payoff: 'Paid off',
-    dragPending: 'Needs a runway',
-    dragCaption: 'of your runway',
+    drag: 'Drag on runway',
+    payoff: 'Pay-off date',
+    dragPending: 'Not known yet',
     paymentsLeft: (count: number) => `${formatCount(count, 'payment')} left`,
     never: 'Never',
     beyondHorizon: '100+ years',
@@ -42,24 +40,14 @@ export const debts = {
   cardClear: 'Nothing owed',
   cardInCredit: 'In credit',
   payerArchived: (name: string) =>
-    `${name} is archived. Choose the account that pays this loan now.`,
-  actions: {
-    payment: {
-      label: 'Payment',
-      describe: (name: string) => `Record a payment on ${name}`,
-    },
-    repay: {label: 'Repay', describe: (name: string) => `Repay ${name}`},
-    archive: {label: 'Archive', describe: (name: string) => `Archive ${name}`},
-    update: {
-      label: 'Update',
-      describe: (name: string) => `Update what is owed on ${name}`,
-    },
-    edit: {label: 'Edit', describe: (name: string) => `Edit ${name}`},
-    history: {
-      label: 'History',
-      describe: (name: string) => `History of ${name}`,
-    },
-  },
+    `${name}, which paid this loan, is archived.`,
+  choosePayer: 'Choose another account',
+  recordPayment: 'Record a payment',
+  repay: 'Repay card',
+  archive: 'Archive loan',
+  update: 'Update owed',
+  history: 'History',
+  edit: 'Edit',
   editor: {
     addTitle: 'Add',
     addSubtitle: 'A new loan',
@@ -82,7 +70,6 @@ export const debts = {
     title: 'Payment',
     interest: 'Of that, interest',
     principal: 'Comes off the loan',
-    principalHint: 'The payment less its interest',
     owedAfter: 'Owed after saving',
     save: 'Save payment',
     saved: 'Payment saved',
