@@ -1,4 +1,5 @@
 import {DEBT_SAMPLES} from './debtSamples';
+import {ENTRY_SAMPLES} from './entrySamples';
 import {LIFE_SAMPLE} from './life/lifeSample';
 import {RUNWAY_SAMPLES} from './runwaySamples';
 import type {Sample} from './sample';
@@ -7,5 +8,6 @@ export const SAMPLES: Sample[] = [
   // In the order that the panel lists them.
   LIFE_SAMPLE,
   ...RUNWAY_SAMPLES,
+  ...ENTRY_SAMPLES,
   ...DEBT_SAMPLES,
 ];
