@@ -1,5 +1,6 @@
 import {DEBT_SAMPLES} from './debtSamples';
 import {ENTRY_SAMPLES} from './entrySamples';
+import {HISTORY_SAMPLES} from './historySamples';
 import {LIFE_SAMPLE} from './life/lifeSample';
 import {RUNWAY_SAMPLES} from './runwaySamples';
 import type {Sample} from './sample';
@@ -9,5 +10,6 @@ export const SAMPLES: Sample[] = [
   LIFE_SAMPLE,
   ...RUNWAY_SAMPLES,
   ...ENTRY_SAMPLES,
+  ...HISTORY_SAMPLES,
   ...DEBT_SAMPLES,
 ];

@@ -1,7 +1,7 @@
 import type {Step} from '../replay/scenario';
 import {getTimeDaysAgo, type Sample} from './sample';
 
-const createOpeningStep = (at: string): Step => ({
+export const createOpeningStep = (at: string): Step => ({
   at,
   do: 'account',
   id: 'opening',

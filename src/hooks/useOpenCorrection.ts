@@ -18,9 +18,9 @@ export const useOpenCorrection = () => {
       const {kind, accountId, transactionId: correctsId} = line;
       if (kind === 'payment') {
         const loanId = line.amount < 0 ? line.otherAccountId! : accountId;
-        navigation.push('PaymentEditor', {loanId, correctsId});
+        navigation.navigate('PaymentEditor', {loanId, correctsId});
       } else if (kind !== 'adjustment' && kind !== 'reversal') {
-        navigation.push(EDITOR_ROUTES[kind], {correctsId});
+        navigation.navigate(EDITOR_ROUTES[kind], {correctsId});
       }
     },
     [navigation],

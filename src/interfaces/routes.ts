@@ -70,6 +70,8 @@ export type RootStackParams = {
   MonthEntries: {month: Month; title: string} & (
     {categoryId: string | null} | {normalizedSource: string}
   );
+  /** With `partId`, the form changes that part instead of adding one. */
+  NamedPartEditor: {transactionId: number; partId?: string};
   TransactionDetail: {transactionId: number};
   UnexplainedSpending: {month?: Month} | undefined;
 

@@ -5,6 +5,7 @@ import {strings} from '@constants/languages';
 import {
   getUnexplainedAmount,
   isReversed,
+  isUpdate,
   type HistoryLine,
 } from '@domain/history/historyLine';
 import {getAccount, isActive, type Account} from '@domain/ledger/account';
@@ -48,8 +49,7 @@ const describeStatement = (
 ): Pick<LineDescription, 'title' | 'caption'> => {
   const account = getAccount(context.accounts, line.accountId);
   const isDebt = account.kind === 'debt';
-  const isOpening = account.openingId === line.transactionId;
-  if (isOpening || (line.wasOpening && isReversed(line))) {
+  if (!isUpdate(line, context.accounts)) {
     return {title: isDebt && line.amount < 0 ? text.debtOpening : text.opening};
   }
   const caption = account.loan
@@ -85,7 +85,7 @@ const getMovementTitle = (line: HistoryLine, {accounts}: LineContext) => {
   if (line.kind === 'payment') {
     return line.amount < 0 ? text.paymentTo(name) : text.paymentFrom(name);
   }
-  return line.amount < 0 ? text.transferTo(name) : text.transferFrom(name);
+  return line.amount < 0 ? text.to(name) : text.from(name);
 };
 
 export const describeLine = (

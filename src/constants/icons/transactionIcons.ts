@@ -2,6 +2,7 @@ import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
 import {faArrowUp} from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import {faQuestion} from '@fortawesome/free-solid-svg-icons/faQuestion';
 import {faReply} from '@fortawesome/free-solid-svg-icons/faReply';
 import {faRightLeft} from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
@@ -26,3 +27,5 @@ export const TRANSACTION_ICONS: Record<
   opening: {icon: faFlag, tint: 'blue'},
   correction: {icon: faPen, tint: 'blue'},
 };
+
+export const UNEXPLAINED_ICON: TintedIcon = {icon: faQuestion, tint: 'grey'};

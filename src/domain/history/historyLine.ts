@@ -1,5 +1,5 @@
 import type {Month} from '../calendar/day';
-import {isActive, type Account} from '../ledger/account';
+import {getAccount, isActive, type Account} from '../ledger/account';
 import type {SortKey, TransactionKind} from '../ledger/transaction';
 import type {Money} from '../money/money';
 
@@ -64,6 +64,25 @@ export interface HistoryPage {
 
 export const isReversed = ({status}: HistoryLine): boolean =>
   status === 'reversed' || status === 'corrected';
+
+/** Tells whether `line` is a statement other than an opening, current or replaced. */
+export const isUpdate = (
+  line: HistoryLine,
+  accounts: readonly Account[],
+): boolean =>
+  line.kind === 'balance' &&
+  (isReversed(line)
+    ? !line.wasOpening
+    : getAccount(accounts, line.accountId).openingId !== line.transactionId);
+
+/** Tells whether `line` is an active update whose reconciliation is spending. */
+export const hasFall = (
+  line: HistoryLine,
+  accounts: readonly Account[],
+): boolean =>
+  isUpdate(line, accounts) &&
+  line.difference < 0 &&
+  !getAccount(accounts, line.accountId).loan;
 
 /** Returns the account, on either side of `line`, that is archived. */
 export const findArchivedAccount = (

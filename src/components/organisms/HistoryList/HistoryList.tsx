@@ -4,10 +4,9 @@ import type {SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwip
 import {EmptyState} from '@components/molecules/EmptyState';
 import {QueryBoundary} from '@components/molecules/QueryBoundary';
 import {strings} from '@constants/languages';
-import {groupBy} from '@domain/collections';
 import type {HistoryFilter, HistoryLine} from '@domain/history/historyLine';
 import {useAppStore} from '@hooks/useAppStore';
-import {formatRelativeDay} from '@utils/formatDate';
+import {useDaySections} from '@hooks/useDaySections';
 import {GroupedList} from '../GroupedList';
 import {ReversalSheet, useReversal} from '../ReversalSheet';
 import {SwipeableLineRow} from './SwipeableLineRow';
@@ -30,7 +29,6 @@ export const HistoryList = ({
   header,
   onClearFilter,
 }: HistoryListProps) => {
-  const today = useAppStore(state => state.today);
   const accountCount = useAppStore(({accounts}) => accounts.length);
   const {query, loadNextPage} = useHistoryPages(filter);
   const reversal = useReversal();
@@ -38,14 +36,8 @@ export const HistoryList = ({
 
   const {data} = query;
   const showsAccount = accountCount > 1 && !data?.filter.accountId;
-  const sections = useMemo(() => {
-    const lines = data?.pages.flatMap(page => page.lines) ?? [];
-    return [...groupBy(lines, line => line.date)].map(([day, dayLines]) => ({
-      key: day,
-      title: formatRelativeDay(day, today),
-      data: dayLines,
-    }));
-  }, [data, today]);
+  const lines = useMemo(() => data?.pages.flatMap(page => page.lines), [data]);
+  const sections = useDaySections(lines);
 
   return (
     <>

@@ -1,0 +1,52 @@
+export const transactionDetail = {
+  title: 'Entry',
+  balanceTitle: 'Balance',
+  fall: 'Spent without an entry',
+  explanations: {
+    reversed:
+      'This entry was reversed, so it no longer counts in your figures.',
+    corrected:
+      'A correction replaced this entry, so it no longer counts in your figures.',
+    reversal:
+      'This line cancels the original entry. Neither counts in your figures.',
+    adjustment:
+      'Something changed before a balance that you had already entered. This line keeps that balance true, and changes what the update found instead.',
+    opening:
+      'This is where the account begins. It counts as neither income nor spending.',
+    formerOpening:
+      'This was the starting balance until an earlier one was added. It now counts as a balance update.',
+    loanUpdate:
+      'This sets what you owe on the loan. It never counts as spending.',
+    rise: 'This is taken off your unexplained spending. If it was income or a transfer, add that with its real date.',
+  },
+  openAccount: 'Open the account',
+  expected: 'The books expected',
+  expectedOwed: 'The books said you owed',
+  adjustedBy: (amount: string) => `Includes ${amount} from entries made since`,
+  stated: 'You entered',
+  statedOwed: 'You said you owed',
+  partsTitle: 'Where it went',
+  sidesTitle: 'How the money moved',
+  from: 'From',
+  to: 'To',
+  worldNames: {
+    transfer: 'Fees and differences',
+    interest: 'Interest',
+    opening: 'Before you started',
+    loanUpdate: 'The lender’s changes',
+  },
+  foreignAmount: 'Original amount',
+  oneOff: 'Left out of what you spend per day',
+  createdAt: (day: string, time: string) => `Entered on ${day} at ${time}`,
+  linksTitle: 'Linked',
+  relations: {
+    original: 'The original entry',
+    reversal: 'Its reversal',
+    correction: 'The corrected entry',
+    cause: 'What caused it',
+    adjustedUpdate: 'The balance it keeps true',
+    adjustment: 'The adjustment it caused',
+  },
+  receipt: 'Receipt',
+  receiptHint: 'See what you bought',
+};

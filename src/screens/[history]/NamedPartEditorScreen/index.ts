@@ -1,0 +1,1 @@
+export {NamedPartEditorScreen} from './NamedPartEditorScreen';

@@ -1,0 +1,37 @@
+import {Amount} from '@components/molecules/Amount';
+import {ListRow} from '@components/molecules/ListRow';
+import {RowGroup} from '@components/molecules/RowGroup';
+import {SectionTitle} from '@components/molecules/SectionTitle';
+import {strings} from '@constants/languages';
+import type {TransactionDetail} from '@db/queries/transactionDetail';
+import {useLineContext} from '@hooks/useLineContext';
+import {listSides} from '../listSides';
+
+const {history} = strings;
+
+export const SideRows = (detail: TransactionDetail) => {
+  const context = useLineContext();
+  return (
+    <>
+      <SectionTitle title={strings.transactionDetail.sidesTitle} />
+      <RowGroup>
+        {listSides(detail, context).map(
+          ({icon, tint, title, money, balance}, index) => (
+            <ListRow
+              key={index}
+              icon={icon}
+              tint={tint}
+              title={money.amount < 0 ? history.from(title) : history.to(title)}
+              subtitle={
+                balance && history.balanceAfter(context.formatAmount(balance))
+              }
+              trailing={
+                <Amount money={{...money, amount: Math.abs(money.amount)}} />
+              }
+            />
+          ),
+        )}
+      </RowGroup>
+    </>
+  );
+};
