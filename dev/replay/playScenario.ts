@@ -9,12 +9,14 @@ import type {ReplayContext, StepHandlers} from './replayContext';
 import type {Scenario, Step, StepType} from './scenario';
 import {ACCOUNT_STEP_HANDLERS} from './steps/accountSteps';
 import {LEDGER_STEP_HANDLERS} from './steps/ledgerSteps';
+import {PRICE_STEP_HANDLERS} from './steps/priceSteps';
 import {RECEIPT_STEP_HANDLERS} from './steps/receiptSteps';
 import {SETTINGS_STEP_HANDLERS} from './steps/settingsSteps';
 
 const STEP_HANDLERS: Partial<StepHandlers<StepType>> = {
   ...ACCOUNT_STEP_HANDLERS,
   ...LEDGER_STEP_HANDLERS,
+  ...PRICE_STEP_HANDLERS,
   ...RECEIPT_STEP_HANDLERS,
   ...SETTINGS_STEP_HANDLERS,
 };

@@ -15,6 +15,7 @@ import {buildInserts, buildUpdate, queryValue} from '../sql';
 import {prepareMatchInserts} from './prices/matchCandidates';
 import {
   formatIdList,
+  parseNumberList,
   queryMaxId,
   queryProductsByIdentity,
 } from './prices/products';
@@ -62,7 +63,7 @@ const prepareNextPurchaseUpdates = async (
     [receiptId],
   );
   return rows.map(({id, dayList}) => {
-    const dayIndexes = addedDayIndexes.concat(JSON.parse(`[${dayList ?? ''}]`));
+    const dayIndexes = addedDayIndexes.concat(parseNumberList(dayList));
     return buildUpdate('products', id, predictNextPurchase(dayIndexes));
   });
 };
@@ -124,7 +125,11 @@ export const prepareReceiptItemDeletes = async (
   );
   const rootIds = products.map(product => product.rootId);
   return [
-    {sql: 'DELETE FROM price_points WHERE receiptId = ?', params},
+    {
+      sql: `DELETE FROM price_points
+        WHERE productId IN (${formatIdList(rootIds)}) AND receiptId = ?`,
+      params,
+    },
     {sql: 'DELETE FROM receipt_items WHERE receiptId = ?', params},
     ...(await prepareNextPurchaseUpdates(database, rootIds, receiptId, [])),
     {

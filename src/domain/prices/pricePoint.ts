@@ -29,7 +29,7 @@ export type PricePoint = {
   productId: number;
   date: Day;
   time: string;
-  /** The id of its first receipt line, or of its manual price. */
+  /** The id of one of its receipt lines, or of its manual price. */
   sourceId: number;
   /** Null for a manual price. */
   receiptId: string | null;

@@ -73,3 +73,7 @@ export const listMergedIds = (
     .filter(product => product.mergedIntoId === productId)
     .flatMap(product => listMergedIds(products, product.id)),
 ];
+
+/** A product sold loose by weight or volume has no pack size to correct. */
+export const isSoldLoose = ({unit, packSize}: Product): boolean =>
+  unit !== 'pcs' && packSize === null;

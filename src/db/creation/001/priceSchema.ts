@@ -44,7 +44,8 @@ export const PRICE_SCHEMA = [
     lineTotal INTEGER NOT NULL
   )`,
   'CREATE INDEX receipt_items_by_receipt ON receipt_items (receiptId)',
-  'CREATE INDEX receipt_items_by_product ON receipt_items (productId)',
+  `CREATE INDEX receipt_items_by_product
+    ON receipt_items (productId, receiptId, unit)`,
 
   `CREATE TABLE manual_prices (
     id INTEGER PRIMARY KEY,
@@ -57,12 +58,13 @@ export const PRICE_SCHEMA = [
 
   // Derived from receipt_items and manual_prices, for root products. The key
   // stores a product's prices together in date order, so a period is one range.
+  // receiptId has no foreign key, because its index would slow every merge.
   `CREATE TABLE price_points (
     productId INTEGER NOT NULL REFERENCES products (id),
     date TEXT NOT NULL,
     time TEXT NOT NULL,
     sourceId INTEGER NOT NULL,
-    receiptId TEXT REFERENCES receipts (id),
+    receiptId TEXT,
     shopId TEXT REFERENCES shops (id),
     quantity REAL NOT NULL CHECK (quantity > 0),
     spent REAL NOT NULL,
@@ -71,5 +73,4 @@ export const PRICE_SCHEMA = [
     logPrice REAL NOT NULL,
     PRIMARY KEY (productId, date, time, sourceId)
   ) WITHOUT ROWID`,
-  'CREATE INDEX price_points_by_receipt ON price_points (receiptId)',
 ];

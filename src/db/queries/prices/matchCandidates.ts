@@ -10,7 +10,8 @@ const MAX_CANDIDATE_COUNT = 20;
 /** Returns an SQL expression: how many word prefixes of `normalizedName` a product's name holds. */
 export const buildSharedPrefixCount = (normalizedName: string): string =>
   [
-    '0',
+    // ORDER BY would read a bare integer as a column index.
+    '0.0',
     // Words consist of the letters a to z only, so they are safe to inline.
     ...tokenizeName(normalizedName)
       .words.slice(0, MAX_PREFIX_COUNT)

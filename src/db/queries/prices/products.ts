@@ -12,12 +12,31 @@ export const PRODUCT_COLUMNS = `products.id, products.rootId,
   products.nextPurchaseDay`;
 
 /** A root product is tracked if any product merged into it is. */
-export const TRACKED_ROOT_IDS = 'SELECT rootId FROM products WHERE isTracked';
+export const IS_TRACKED =
+  'products.id IN (SELECT rootId FROM products WHERE isTracked)';
+
+/**
+ * Takes the period's first day as its parameter. CROSS JOIN fixes the join
+ * order, so that each product's period is read as one key range.
+ */
+export const PERIOD_PRICES = `products CROSS JOIN price_points
+  ON productId = products.id AND date >= ?`;
+export const PERIOD_PURCHASES = `${PERIOD_PRICES} AND spent > 0`;
+
+export type PricedProduct = Product & {latestPrice: number | null};
+
+export const LATEST_PRICE = `(SELECT pricePerUnit FROM price_points
+  WHERE productId = products.id
+  ORDER BY date DESC, time DESC, sourceId DESC LIMIT 1) AS latestPrice`;
 
 const NAMES_PER_QUERY = 500;
 
 /** Inlines integer ids, because a list of them may exceed the parameter limit. */
 export const formatIdList = (ids: readonly number[]): string => ids.join(', ');
+
+/** Reads a GROUP_CONCAT of numbers, which crosses the native bridge faster than rows. */
+export const parseNumberList = (list: string | null): number[] =>
+  JSON.parse(`[${list ?? ''}]`);
 
 export const queryMaxId = async (
   database: Database,
@@ -71,3 +90,12 @@ export const queryProductsByIdentity = async (
   }
   return products;
 };
+
+export const queryProducts = (
+  database: Database,
+  productFilter: string,
+): Promise<Product[]> =>
+  database.query(
+    `SELECT ${PRODUCT_COLUMNS} FROM products
+     WHERE ${productFilter} ORDER BY normalizedName`,
+  );
