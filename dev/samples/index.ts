@@ -1,6 +1,7 @@
 import {DEBT_SAMPLES} from './debtSamples';
 import {ENTRY_SAMPLES} from './entrySamples';
 import {HISTORY_SAMPLES} from './historySamples';
+import {HABIT_SAMPLES} from './habitSamples';
 import {LIFE_SAMPLE} from './life/lifeSample';
 import {RUNWAY_SAMPLES} from './runwaySamples';
 import type {Sample} from './sample';
@@ -12,4 +13,5 @@ export const SAMPLES: Sample[] = [
   ...ENTRY_SAMPLES,
   ...HISTORY_SAMPLES,
   ...DEBT_SAMPLES,
+  ...HABIT_SAMPLES,
 ];

@@ -23,6 +23,10 @@ export interface StepStatus {
 export const isStepDone = ({state}: StepStatus): boolean =>
   state === 'done_assisted' || state === 'mastered';
 
+/** Returns the step to lead the user to: for a locked step, the one that unlocks it. */
+export const getActionableStep = ({key, lock}: StepStatus): StepKey =>
+  lock ? UNLOCKING_STEPS[lock] : key;
+
 export const listStepStatuses = (
   {steps}: PathProgress,
   activeLocks: readonly LockKey[],
@@ -48,6 +52,12 @@ export const listStepStatuses = (
     }
     return {...status, state: 'suggested'};
   });
+
+/** Returns the locks of the steps that are not done, the only ones worth checking. */
+export const listPendingLocks = (progress: PathProgress): LockKey[] =>
+  listStepStatuses(progress, Object.keys(UNLOCKING_STEPS) as LockKey[]).flatMap(
+    ({lock}) => lock ?? [],
+  );
 
 /** Prefers a step that can be done now. Returns null at the end of the path. */
 export const findNextStep = (
