@@ -1,57 +1,105 @@
-import type {Month} from '@domain/calendar/day';
+import {
+  findLatestDay,
+  toMonth,
+  type Day,
+  type Month,
+} from '@domain/calendar/day';
 import {
   calculateMonthBreakdown,
   type MonthBreakdown,
   type MonthFlow,
 } from '@domain/reports/monthBreakdown';
 import type {Database} from '@interfaces/database';
+import {queryValue} from '../sql';
 import {queryConverter} from './rates';
 
-// Only foreign amounts need a row per date, for that date's rate. MIN(id) makes
-// SQLite take `source` from the first entry of each group.
-const LOGGED_FLOWS_SQL = `
-  SELECT CASE kind WHEN 'income' THEN 'income' ELSE 'spending' END AS type,
-    CASE kind WHEN 'income' THEN normalizedSource
-      ELSE COALESCE(categoryId, '') END AS key,
-    SUM(CASE kind WHEN 'income' THEN amount ELSE -amount END) AS amount,
+// Sorting for GROUP BY is most of the cost, so spending and income each sort
+// only their own columns. Only foreign amounts need a row per date, for its rate.
+const SPENDING_SQL = `
+  SELECT 'spending' AS type, COALESCE(categoryId, '') AS key,
+    -SUM(amount) AS amount, currency, date, '' AS source
+  FROM active_transactions
+  WHERE kind IN ('expense', 'refund', 'payment') AND date BETWEEN ? AND ?
+  GROUP BY categoryId, currency, CASE WHEN currency != ? THEN date END`;
+
+// MIN(id) makes SQLite take `source` from the first entry of each group.
+const INCOME_SQL = `
+  SELECT 'income' AS type, normalizedSource AS key, SUM(amount) AS amount,
     currency, date, source, MIN(id) AS firstId
   FROM active_transactions
-  WHERE date BETWEEN ? AND ?
-    AND +kind IN ('income', 'expense', 'refund', 'payment')
-  GROUP BY type, key, currency, CASE currency WHEN ? THEN '' ELSE date END
+  WHERE kind = 'income' AND date BETWEEN ? AND ?
+  GROUP BY normalizedSource, currency, CASE WHEN currency != ? THEN date END
   ORDER BY firstId`;
 
-const MONTH_UPDATES_SQL = `
-  SELECT transactionId, date, difference, currency
-  FROM accounts CROSS JOIN statements
-  WHERE accountId = accounts.id AND date BETWEEN ? AND ?
-    AND accounts.id NOT IN (SELECT id FROM loans)
-    AND transactionId != (SELECT transactionId FROM statements
-      WHERE accountId = accounts.id ORDER BY date, position LIMIT 1)`;
+/** Matches the statements of `accounts.id` whose difference is spending. */
+const IS_SPENDING_UPDATE_SQL = `accountId = accounts.id
+  AND accounts.id NOT IN (SELECT id FROM loans)
+  AND transactionId != (SELECT transactionId FROM statements
+    WHERE accountId = accounts.id ORDER BY date, position LIMIT 1)`;
 
-const RECONCILED_FLOWS_SQL = `
-  SELECT 'fall' AS type, '' AS key, -difference AS amount, currency, date,
+const UPDATES_SQL = `
+  SELECT 'unexplained' AS type, '' AS key, -difference - namedAmount AS amount,
+    currency, date, '' AS source, namedAmount
+  FROM accounts CROSS JOIN statements
+  WHERE date BETWEEN ? AND ? AND ${IS_SPENDING_UPDATE_SQL}`;
+
+const NAMED_PARTS_SQL = `
+  SELECT 'spending' AS type, categoryId AS key, amount, currency, date,
     '' AS source
-  FROM (${MONTH_UPDATES_SQL})
-  UNION ALL
-  SELECT 'namedPart', categoryId, amount, currency, date, ''
-  FROM (${MONTH_UPDATES_SQL}) CROSS JOIN named_parts USING (transactionId)`;
+  FROM accounts CROSS JOIN statements CROSS JOIN named_parts USING (transactionId)
+  WHERE date BETWEEN ? AND ? AND ${IS_SPENDING_UPDATE_SQL}`;
 
 export const queryMonthBreakdown = async (
   database: Database,
   month: Month,
   homeCurrency: string,
 ): Promise<MonthBreakdown> => {
-  const range = [`${month}-01`, `${month}-31`] as const;
-  const flowLists = await Promise.all([
-    database.query<MonthFlow>(LOGGED_FLOWS_SQL, [...range, homeCurrency]),
-    database.query<MonthFlow>(RECONCILED_FLOWS_SQL, [...range, ...range]),
+  const range: [Day, Day] = [`${month}-01`, `${month}-31`];
+  const [spending, income, updates] = await Promise.all([
+    database.query<MonthFlow>(SPENDING_SQL, [...range, homeCurrency]),
+    database.query<MonthFlow>(INCOME_SQL, [...range, homeCurrency]),
+    database.query<MonthFlow & {namedAmount: number}>(UPDATES_SQL, range),
   ]);
-  const flows = flowLists.flat();
+  const namedParts = updates.some(({namedAmount}) => namedAmount > 0)
+    ? await database.query<MonthFlow>(NAMED_PARTS_SQL, range)
+    : [];
+  const flows = [...spending, ...income, ...updates, ...namedParts];
   const converter = await queryConverter(
     database,
     [homeCurrency, ...flows.map(({currency}) => currency)],
     ...range,
   );
-  return calculateMonthBreakdown(flows, converter, homeCurrency);
+  return calculateMonthBreakdown(month, flows, converter, homeCurrency);
+};
+
+const queryLatestDayOfKind = (database: Database, kind: string) =>
+  queryValue<Day>(
+    database,
+    'SELECT date AS value FROM active_transactions WHERE kind = ? ORDER BY date DESC LIMIT 1',
+    [kind],
+  );
+
+export const queryLatestIncomeMonth = async (
+  database: Database,
+): Promise<Month | null> => {
+  const day = await queryLatestDayOfKind(database, 'income');
+  return day && toMonth(day);
+};
+
+export const queryLatestSpendingMonth = async (
+  database: Database,
+): Promise<Month | null> => {
+  const days = await Promise.all([
+    ...['expense', 'refund', 'payment'].map(kind =>
+      queryLatestDayOfKind(database, kind),
+    ),
+    queryValue<Day>(
+      database,
+      `SELECT MAX((SELECT date FROM statements
+        WHERE difference != 0 AND ${IS_SPENDING_UPDATE_SQL}
+        ORDER BY date DESC LIMIT 1)) AS value FROM accounts`,
+    ),
+  ]);
+  const day = findLatestDay(days);
+  return day && toMonth(day);
 };

@@ -1,4 +1,4 @@
-import type {Day} from '../calendar/day';
+import type {Day, Month} from '../calendar/day';
 import {groupBy} from '../collections';
 import {sumAmounts} from '../ledger/transaction';
 import {roundAmount, type Money} from '../money/money';
@@ -6,7 +6,7 @@ import type {Converter} from '../money/rates';
 
 /** A positive `amount` adds to the total of its `type`. */
 export interface MonthFlow extends Money {
-  type: 'income' | 'spending' | 'fall' | 'namedPart';
+  type: 'income' | 'spending' | 'unexplained';
   date: Day;
   /** The category id, or an income's normalised source. Empty if it has none. */
   key: string;
@@ -15,12 +15,13 @@ export interface MonthFlow extends Money {
 
 /** Amounts are in the home currency; lists descend by amount. */
 export interface MonthBreakdown {
+  month: Month;
   spending: {categoryId: string | null; amount: number}[];
   /** Falls less rises less named parts. */
   unexplainedAmount: number;
   income: {source: string; normalizedSource: string; amount: number}[];
   /** Currencies whose flows are left out because they have no rate. */
-  unratedCurrencies: string[];
+  unratedCurrencies: {spending: string[]; income: string[]};
 }
 
 const sumByKey = (flows: MonthFlow[]) =>
@@ -34,35 +35,41 @@ const sumByKey = (flows: MonthFlow[]) =>
     .sort((left, right) => right.amount - left.amount);
 
 export const calculateMonthBreakdown = (
+  month: Month,
   flows: readonly MonthFlow[],
   converter: Converter,
   homeCurrency: string,
 ): MonthBreakdown => {
-  const unratedCurrencies = new Set<string>();
+  const unrated = {spending: new Set<string>(), income: new Set<string>()};
   const homeFlows: MonthFlow[] = [];
   for (const flow of flows) {
     const amount = converter.convert(flow, homeCurrency, flow.date);
     if (amount === null) {
-      unratedCurrencies.add(flow.currency);
+      unrated[flow.type === 'income' ? 'income' : 'spending'].add(
+        flow.currency,
+      );
     } else {
       homeFlows.push({...flow, amount});
     }
   }
-  const getFlows = (...types: MonthFlow['type'][]) =>
-    homeFlows.filter(flow => types.includes(flow.type));
+  const getFlows = (type: MonthFlow['type']) =>
+    homeFlows.filter(flow => flow.type === type);
 
   return {
-    spending: sumByKey(getFlows('spending', 'namedPart')).map(
-      ({key, amount}) => ({categoryId: key || null, amount}),
-    ),
-    unexplainedAmount: roundAmount(
-      sumAmounts(getFlows('fall')) - sumAmounts(getFlows('namedPart')),
-    ),
+    month,
+    spending: sumByKey(getFlows('spending')).map(({key, amount}) => ({
+      categoryId: key || null,
+      amount,
+    })),
+    unexplainedAmount: roundAmount(sumAmounts(getFlows('unexplained'))),
     income: sumByKey(getFlows('income')).map(({key, source, amount}) => ({
       source,
       normalizedSource: key,
       amount,
     })),
-    unratedCurrencies: [...unratedCurrencies],
+    unratedCurrencies: {
+      spending: [...unrated.spending],
+      income: [...unrated.income],
+    },
   };
 };

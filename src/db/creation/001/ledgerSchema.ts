@@ -51,6 +51,9 @@ export const LEDGER_SCHEMA = [
   )`,
   'CREATE INDEX transactions_by_date ON transactions (date)',
   'CREATE INDEX transactions_by_kind ON transactions (kind, createdDay)',
+  // Covers the sum of a month's spending.
+  `CREATE INDEX transactions_by_kind_and_date ON transactions
+    (kind, date, reversesId, categoryId, currency, amount)`,
   'CREATE INDEX transactions_by_source ON transactions (normalizedSource)',
   `CREATE UNIQUE INDEX transactions_by_reversed ON transactions (reversesId)
     WHERE reversesId IS NOT NULL`,
