@@ -1,0 +1,2 @@
+export * from './BreakdownReport';
+export type {BreakdownRow} from './breakdownRows';

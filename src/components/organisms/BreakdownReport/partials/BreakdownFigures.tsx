@@ -1,0 +1,106 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {AppText} from '@components/atoms/AppText';
+import {Panel} from '@components/atoms/Panel';
+import {Amount} from '@components/molecules/Amount';
+import {ListRow} from '@components/molecules/ListRow';
+import {Notice} from '@components/molecules/Notice';
+import {RowGroup} from '@components/molecules/RowGroup';
+import {strings} from '@constants/languages';
+import {SPACING} from '@constants/theme/metrics';
+import {sumAmounts} from '@domain/ledger/transaction';
+import {useAppNavigation} from '@hooks/useAppNavigation';
+import {useLens} from '@hooks/useLens';
+import {DonutChart} from '../../DonutChart';
+import type {BreakdownRow} from '../breakdownRows';
+
+export interface BreakdownTexts {
+  totalLabel: string;
+  emptyMonthMessage: string;
+}
+
+interface BreakdownFiguresProps extends BreakdownTexts {
+  rows: readonly BreakdownRow[];
+  unratedCurrencies: string[];
+  header: ReactNode;
+}
+
+const text = strings.insights.breakdown;
+
+const describeRow = ({amount, detail}: BreakdownRow, grossAmount: number) => {
+  const share =
+    amount > 0 && text.share(Math.round((100 * amount) / grossAmount));
+  return [share, detail].filter(Boolean).join(' · ');
+};
+
+export const BreakdownFigures = ({
+  rows,
+  unratedCurrencies,
+  header,
+  totalLabel,
+  emptyMonthMessage,
+}: BreakdownFiguresProps) => {
+  const navigation = useAppNavigation();
+  const {formatAmount, toHomeMoney} = useLens();
+  const slices = rows.filter(({amount}) => amount > 0);
+  const grossAmount = sumAmounts(slices);
+  const netAmount = sumAmounts(rows);
+  const [unratedCurrency] = unratedCurrencies;
+  return (
+    <>
+      <Panel style={styles.card}>
+        {header}
+        <DonutChart slices={slices}>
+          <AppText variant="caption" color="textMuted" isCentered>
+            {totalLabel}
+          </AppText>
+          <Amount
+            money={toHomeMoney(netAmount)}
+            layout="block"
+            variant="title"
+            isCentered
+          />
+        </DonutChart>
+        {netAmount < grossAmount && (
+          <AppText variant="caption" color="textMuted" isCentered>
+            {text.netTotal(
+              formatAmount(toHomeMoney(grossAmount)),
+              formatAmount(toHomeMoney(grossAmount - netAmount)),
+            )}
+          </AppText>
+        )}
+        {rows.length === 0 && !unratedCurrency && (
+          <AppText color="textMuted" isCentered>
+            {emptyMonthMessage}
+          </AppText>
+        )}
+      </Panel>
+      {unratedCurrency && (
+        <Notice
+          tone="warning"
+          message={text.unrated(unratedCurrencies)}
+          action={{
+            label: strings.rates.typeRate(unratedCurrency),
+            onPress: () =>
+              navigation.navigate('Rates', {currency: unratedCurrency}),
+          }}
+        />
+      )}
+      <RowGroup>
+        {rows.map(row => (
+          <ListRow
+            key={row.key}
+            icon={row.icon}
+            tint={row.tint}
+            title={row.title}
+            subtitle={describeRow(row, grossAmount)}
+            trailing={<Amount money={toHomeMoney(row.amount)} />}
+            onPress={row.onPress}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({card: {gap: SPACING.md}});
