@@ -2,6 +2,7 @@ import {DEBT_SAMPLES} from './debtSamples';
 import {ENTRY_SAMPLES} from './entrySamples';
 import {HISTORY_SAMPLES} from './historySamples';
 import {HABIT_SAMPLES} from './habitSamples';
+import {INSIGHTS_SAMPLES} from './insightsSamples';
 import {LIFE_SAMPLE} from './life/lifeSample';
 import {RUNWAY_SAMPLES} from './runwaySamples';
 import type {Sample} from './sample';
@@ -14,4 +15,5 @@ export const SAMPLES: Sample[] = [
   ...HISTORY_SAMPLES,
   ...DEBT_SAMPLES,
   ...HABIT_SAMPLES,
+  ...INSIGHTS_SAMPLES,
 ];

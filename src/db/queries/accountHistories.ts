@@ -1,5 +1,6 @@
 import {addDays, findLatestDay, type Day} from '@domain/calendar/day';
 import type {Account} from '@domain/ledger/account';
+import {MAX_DAY} from '@domain/limits';
 import type {AccountHistory, DailyTotal} from '@domain/runway/accountHistory';
 import {BURN_WINDOW_DAYS, isEverydayAccount} from '@domain/runway/burn';
 import type {Database} from '@interfaces/database';
@@ -26,32 +27,51 @@ const queryLastActivity = async (
   return {account, spendingDay, updateDay: isUpdate ? statement.date : null};
 };
 
+const queryBalanceOn = async (
+  database: Database,
+  {id, balance}: Account,
+  day: Day,
+) => {
+  const laterAmount = await queryValue<number>(
+    database,
+    'SELECT SUM(netAmount) AS value FROM daily_totals WHERE accountId = ? AND date > ?',
+    [id, day],
+  );
+  return balance - (laterAmount ?? 0);
+};
+
 const queryHistory = async (
   database: Database,
   account: Account,
   fromDay: Day,
+  toDay: Day,
 ): Promise<AccountHistory> => {
-  const [dailyTotals, earlierStatement] = await Promise.all([
+  const [dailyTotals, earlierStatement, balance] = await Promise.all([
     database.query<DailyTotal>(
       `SELECT date, netAmount, expenseAmount, refundAmount, spendingCount
-      FROM daily_totals WHERE accountId = ? AND date >= ? ORDER BY date`,
-      [account.id, fromDay],
+      FROM daily_totals WHERE accountId = ? AND date BETWEEN ? AND ? ORDER BY date`,
+      [account.id, fromDay, toDay],
     ),
     queryLastStatement(database, account.id, fromDay),
+    toDay === MAX_DAY
+      ? account.balance
+      : queryBalanceOn(database, account, toDay),
   ]);
   const statements = await queryStatementsFrom(
     database,
     account.id,
     earlierStatement?.date ?? fromDay,
+    toDay,
   );
-  return {account, dailyTotals, statements};
+  return {account: {...account, balance}, dailyTotals, statements};
 };
 
-/** Reads only the rows that the runway needs on `firstDay` and every later day. */
+/** Reads only the rows that the runway needs from `firstDay` to `lastDay`. */
 export const queryAccountHistories = async (
   database: Database,
   accounts: readonly Account[],
   firstDay: Day,
+  lastDay: Day,
 ): Promise<AccountHistory[]> => {
   const activities = await Promise.all(
     accounts.map(account => queryLastActivity(database, account, firstDay)),
@@ -67,6 +87,7 @@ export const queryAccountHistories = async (
         database,
         account,
         addDays(windowEndDay, -BURN_WINDOW_DAYS),
+        lastDay,
       );
     }),
   );

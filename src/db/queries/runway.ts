@@ -31,11 +31,12 @@ export interface RunwayInput {
 const hasRate = (account: Account, {converter, homeCurrency}: RunwayInput) =>
   canConvert(converter, account.currency, homeCurrency);
 
-/** Returns the input of `calculateRunway` for `firstDay` and every later day. */
+/** Returns the input of `calculateRunway` for the days from `firstDay` to `lastDay`. */
 export const queryRunwaySeries = async (
   database: Database,
   input: RunwayInput,
   firstDay: Day,
+  lastDay: Day = MAX_DAY,
 ): Promise<AccountSeries[]> => {
   const {homeCurrency, plan} = input;
   const accounts = input.accounts.filter(
@@ -45,6 +46,7 @@ export const queryRunwaySeries = async (
     database,
     accounts,
     firstDay,
+    lastDay,
   );
   const histories = plan
     ? storedHistories.map(history => applyPlanToHistory(history, plan))
@@ -54,6 +56,7 @@ export const queryRunwaySeries = async (
     database,
     [homeCurrency, ...accounts.map(({currency}) => currency)],
     findEarliestDay([firstDay, ...firstDays])!,
+    lastDay,
   );
   return histories.map(history => {
     const {currency} = history.account;
@@ -75,9 +78,8 @@ const queryFirstSpendingTime = async (
     accountId: string | null;
     effectiveAt: number;
   }>(
-    // The unary plus makes SQLite use the date index instead of the kind index.
     `SELECT accountId, effectiveAt FROM active_transactions
-    WHERE date = ? AND +kind IN ('expense', 'refund', 'payment') AND NOT isOneOff`,
+    WHERE date = ? AND kind IN ('expense', 'refund', 'payment') AND NOT isOneOff`,
     [day],
   );
   const plannedSpending = (plan?.transactions ?? [])

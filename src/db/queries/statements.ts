@@ -17,11 +17,12 @@ export const queryStatementsFrom = (
   database: Database,
   accountId: string,
   fromDay: Day,
+  toDay: Day = MAX_DAY,
 ): Promise<Statement[]> =>
   database.query(
-    `SELECT * FROM statements WHERE accountId = ? AND date >= ?
+    `SELECT * FROM statements WHERE accountId = ? AND date BETWEEN ? AND ?
     ORDER BY date, position`,
-    [accountId, fromDay],
+    [accountId, fromDay, toDay],
   );
 
 /** Returns the last opening or update dated on or before `day`. */

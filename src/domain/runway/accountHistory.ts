@@ -20,7 +20,7 @@ export interface DailyTotal {
   spendingCount: number;
 }
 
-/** The recent part of an account's ledger. Both lists ascend to its last line. */
+/** A period of an account's ledger, ascending. `account` has the closing balance. */
 export interface AccountHistory {
   account: Account;
   dailyTotals: DailyTotal[];

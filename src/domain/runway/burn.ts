@@ -17,11 +17,18 @@ export interface AccountBurn {
   unseenSpending: number;
 }
 
+/** The days (`afterDay`, `endDay`], whose spending is divided by `dayCount`. */
+export interface BurnWindow {
+  afterDay: Day;
+  endDay: Day;
+  dayCount: number;
+}
+
 export interface BurnPeriod {
   /** The earliest opening date. */
   startDay: Day;
-  /** The latest date of any spending or update. */
-  activityDay: Day;
+  /** Ends on the latest date of any spending or update. */
+  activityWindow: BurnWindow;
   evaluationDay: Day;
 }
 
@@ -32,37 +39,40 @@ export const isEverydayAccount = (account: Account, day: Day): boolean =>
   account.loan === null &&
   (account.archivedDay === null || account.archivedDay > day);
 
-export const countWindowDays = (startDay: Day, endDay: Day): number =>
-  Math.min(
-    BURN_WINDOW_DAYS,
-    Math.max(MIN_HISTORY_DAYS, countDaysBetween(startDay, endDay)),
-  );
+export const getBurnWindow = (startDay: Day, endDay: Day): BurnWindow => {
+  const historyDayCount = countDaysBetween(startDay, endDay);
+  // Spending dated `startDay` counts on the day after it.
+  const spanDayCount =
+    historyDayCount === BURN_WINDOW_DAYS
+      ? BURN_WINDOW_DAYS + 1
+      : BURN_WINDOW_DAYS;
+  return {
+    afterDay: addDays(endDay, -spanDayCount),
+    endDay,
+    dayCount: Math.min(
+      BURN_WINDOW_DAYS,
+      Math.max(MIN_HISTORY_DAYS, historyDayCount),
+    ),
+  };
+};
 
 const getAverageSpending = (
   series: AccountSeries,
-  startDay: Day,
-  endDay: Day,
-) => {
-  const dayBeforeWindow = addDays(endDay, -BURN_WINDOW_DAYS);
-  // Spending dated `startDay` counts on the day after it.
-  const afterDay =
-    dayBeforeWindow === startDay ? addDays(startDay, -1) : dayBeforeWindow;
-  return (
-    sumSpending(series, afterDay, endDay) / countWindowDays(startDay, endDay)
-  );
-};
+  {afterDay, endDay, dayCount}: BurnWindow,
+) => sumSpending(series, afterDay, endDay) / dayCount;
 
 export const calculateAccountBurn = (
   series: AccountSeries,
-  {startDay, activityDay, evaluationDay}: BurnPeriod,
+  {startDay, activityWindow, evaluationDay}: BurnPeriod,
 ): AccountBurn => {
   const accountId = series.account.id;
-  const average = getAverageSpending(series, startDay, activityDay);
+  const activityDay = activityWindow.endDay;
+  const average = getAverageSpending(series, activityWindow);
   const updateDay = getLastUpdateDay(series, activityDay);
   if (updateDay === null || !isEverydayAccount(series.account, evaluationDay)) {
     return {accountId, burnPerDay: average, unseenSpending: 0};
   }
-  const pace = getAverageSpending(series, startDay, updateDay);
+  const pace = getAverageSpending(series, getBurnWindow(startDay, updateDay));
   const expectedSpending = pace * countDaysBetween(updateDay, activityDay);
   const loggedSpending =
     getTotalOn(series, activityDay).expenses -

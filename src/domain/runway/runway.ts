@@ -14,7 +14,7 @@ import {
 } from './accountSeries';
 import {
   calculateAccountBurn,
-  countWindowDays,
+  getBurnWindow,
   isEverydayAccount,
   MIN_HISTORY_DAYS,
   type AccountBurn,
@@ -107,8 +107,13 @@ export const calculateRunway = (
     return {liquidAmount, debtDueAmount, startDay, estimate: null};
   }
 
+  const activityWindow = getBurnWindow(startDay, activityDay);
   const accountBurns = spendingSeries.map(series =>
-    calculateAccountBurn(series, {startDay, activityDay, evaluationDay: day}),
+    calculateAccountBurn(series, {
+      startDay,
+      activityWindow,
+      evaluationDay: day,
+    }),
   );
   const totalBurn = sumBy(accountBurns, burn => burn.burnPerDay);
   const isNegligible =
@@ -118,7 +123,7 @@ export const calculateRunway = (
   const availableAmount = liquidAmount - debtDueAmount - unseenSpending;
   const estimate = {
     activityDay,
-    windowDayCount: countWindowDays(startDay, activityDay),
+    windowDayCount: activityWindow.dayCount,
     burnPerDay,
     accountBurns,
     unseenSpending,

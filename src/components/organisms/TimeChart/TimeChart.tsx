@@ -26,6 +26,7 @@ export const TimeChart = ({
   currency,
   startDay,
   endDay,
+  maxValue,
   summary,
   formatValue,
 }: TimeChartProps) => {
@@ -35,12 +36,12 @@ export const TimeChart = ({
     () =>
       width > 0
         ? calculateChartLayout(
-            {series, currency, startDay, endDay},
+            {series, currency, startDay, endDay, maxValue},
             width,
             decimalMark,
           )
         : null,
-    [currency, decimalMark, endDay, series, startDay, width],
+    [currency, decimalMark, endDay, maxValue, series, startDay, width],
   );
   const {gesture, selection} = useChartSelection(layout);
   return (

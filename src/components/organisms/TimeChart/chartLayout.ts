@@ -25,6 +25,8 @@ export interface ChartData {
   /** Extend the time axis beyond the dates of the points. */
   startDay?: Day;
   endDay?: Day;
+  /** Greater values do not extend the value axis, and run off its top. */
+  maxValue?: number;
 }
 
 export interface PlotPoint extends TimePoint {
@@ -64,7 +66,7 @@ const createScale =
 
 /** Returns null if no series has a point. */
 export const calculateChartLayout = (
-  {series, currency, startDay, endDay}: ChartData,
+  {series, currency, startDay, endDay, maxValue = Infinity}: ChartData,
   width: number,
   decimalMark: DecimalMark,
 ): ChartLayout | null => {
@@ -74,7 +76,7 @@ export const calculateChartLayout = (
   if (points.length === 0) {
     return null;
   }
-  const values = points.map(({value}) => value);
+  const values = points.map(({value}) => Math.min(value, maxValue));
   const ticks = listValueTicks(Math.min(...values), Math.max(...values));
   const labels = formatValueTicks(ticks, currency, decimalMark);
   const toY = createScale(ticks[0]!, ticks.at(-1)!, PLOT_BOTTOM, PLOT_TOP);
@@ -102,7 +104,7 @@ export const calculateChartLayout = (
     date,
     value,
     x: toX(toDayIndex(date)),
-    y: toY(value),
+    y: Math.max(-PLOT_INSET, toY(value)),
   });
 
   return {
