@@ -13,9 +13,14 @@ const getTolerance = (keys, expected) => {
 const isRecord = value =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+const haveEqualLength = (expected, actual) =>
+  Array.isArray(expected) &&
+  Array.isArray(actual) &&
+  expected.length === actual.length;
+
 /** Lists where `actual` differs from the keys that `expected` specifies. */
 export const findMismatches = (expected, actual, keys = []) => {
-  if (isRecord(expected)) {
+  if (isRecord(expected) || haveEqualLength(expected, actual)) {
     return Object.keys(expected).flatMap(key =>
       findMismatches(expected[key], actual?.[key], [...keys, key]),
     );
