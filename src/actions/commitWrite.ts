@@ -2,6 +2,7 @@ import {queryOverview} from '@db/queries/overview';
 import {toDay} from '@domain/calendar/day';
 import type {Settings} from '@domain/settings/settings';
 import type {SqlStatement} from '@interfaces/database';
+import type {AppState} from '@store/appStore';
 import type {Runtime} from './runtime';
 
 export interface PreparedWrite<Result> {
@@ -16,6 +17,7 @@ export interface PreparedWrite<Result> {
 export const refreshStore = async (
   {database, services, store}: Runtime,
   settings: Settings = store.getState().settings,
+  otherState: Partial<AppState> = {},
 ): Promise<void> => {
   const today = toDay(services.getNow());
   const revision = store.getState().revision + 1;
@@ -27,13 +29,14 @@ export const refreshStore = async (
     );
     store.setState({
       ...overview,
+      ...otherState,
       settings,
       today,
       revision,
       refreshError: null,
     });
   } catch (refreshError) {
-    store.setState({settings, refreshError});
+    store.setState({...otherState, settings, refreshError});
   }
 };
 

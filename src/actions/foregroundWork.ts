@@ -5,6 +5,7 @@ import {recoverDrafts} from './receipts/drafts';
 import {retryDueReceipts, retryUnreachedReceipts} from './receipts/retries';
 import {syncReminders} from './reminders';
 import type {Runtime} from './runtime';
+import {deleteOldSharedFiles} from './export/sharedFiles';
 import {sendUsageCounts} from './usage';
 
 type Task = (runtime: Runtime) => Promise<unknown>;
@@ -14,6 +15,7 @@ const LOCAL_TASKS: Task[] = [
   syncReminders,
   recoverDrafts,
   cleanUpReceipts,
+  deleteOldSharedFiles,
 ];
 const NETWORK_TASKS: Task[] = [refreshRates, retryDueReceipts, sendUsageCounts];
 

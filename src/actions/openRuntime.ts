@@ -4,6 +4,7 @@ import {queryOverview} from '@db/queries/overview';
 import {toDay} from '@domain/calendar/day';
 import type {CoreServices} from '@interfaces/services';
 import {createAppStore} from '@store/appStore';
+import {resolveStagedData} from './backup/stagedData';
 import {loadPathProgress} from './path';
 import type {Runtime} from './runtime';
 import {loadSettings} from './settings';
@@ -11,6 +12,7 @@ import {loadSettings} from './settings';
 export const openRuntime = async (services: CoreServices): Promise<Runtime> => {
   const database = await services.openDatabase();
   await migrateDatabase(database);
+  await resolveStagedData({database, services});
   const [settings, pathProgress] = await Promise.all([
     loadSettings(services.preferences, database),
     loadPathProgress(services.preferences),

@@ -11,7 +11,7 @@ import {describeReminder} from '@utils/describeReminder';
 import type {Runtime} from './runtime';
 
 /** Its value belongs to this phone, so a backup leaves it out. */
-const REMINDER_STATE_KEY = 'reminders';
+export const REMINDER_STATE_KEY = 'reminders';
 
 const reminderStateSchema = z
   .object({

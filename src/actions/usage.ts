@@ -9,7 +9,7 @@ import {
 } from '@domain/usage/usageEvents';
 import type {Runtime} from './runtime';
 
-const USAGE_KEY = 'usage';
+export const USAGE_KEY = 'usage';
 
 const usageStateSchema = z
   .object({counts: usageCountsSchema, lastAttemptDay: z.string().nullable()})

@@ -18,13 +18,15 @@ const toSqlValue = (value: SqlValue | boolean | undefined) =>
 export const createPlaceholders = (count: number): string =>
   Array(count).fill('?').join(', ');
 
-/** Builds as few INSERT statements as possible. `rows` must share their keys. */
-export const buildInserts = (
+type ConflictPolicy = 'ABORT' | 'IGNORE' | 'REPLACE';
+
+/** Builds as few INSERT statements as possible. Each row follows `columns`. */
+export const buildValueInserts = (
   table: string,
-  rows: readonly Columns[],
-  onConflict: 'ABORT' | 'IGNORE' | 'REPLACE' = 'ABORT',
+  columns: readonly string[],
+  rows: readonly SqlValue[][],
+  onConflict: ConflictPolicy = 'ABORT',
 ): SqlStatement[] => {
-  const columns = Object.keys(rows[0] ?? {});
   const rowPlaceholders = `(${createPlaceholders(columns.length)})`;
   const chunkSize = Math.min(
     MAX_VALUES_ROW_COUNT,
@@ -36,12 +38,25 @@ export const buildInserts = (
     statements.push({
       sql: `INSERT OR ${onConflict} INTO ${table} (${columns.join(', ')})
         VALUES ${chunk.map(() => rowPlaceholders).join(', ')}`,
-      params: chunk.flatMap(row =>
-        columns.map(column => toSqlValue(row[column])),
-      ),
+      params: chunk.flat(),
     });
   }
   return statements;
+};
+
+/** `rows` must share their keys. */
+export const buildInserts = (
+  table: string,
+  rows: readonly Columns[],
+  onConflict?: ConflictPolicy,
+): SqlStatement[] => {
+  const columns = Object.keys(rows[0] ?? {});
+  return buildValueInserts(
+    table,
+    columns,
+    rows.map(row => columns.map(column => toSqlValue(row[column]))),
+    onConflict,
+  );
 };
 
 export const buildUpdate = (

@@ -15,6 +15,8 @@ interface LoadedState extends Overview {
 export interface AppState extends LoadedState {
   /** Increments after every write, so that open screens rerun their queries. */
   revision: number;
+  /** Increments when a restore or an erase replaces all data. */
+  dataGeneration: number;
   /** Set when the overview could not be read, which leaves it out of date. */
   refreshError: unknown;
   /** The step that the user was led to, until they leave its screen. */
@@ -29,6 +31,7 @@ export const createAppStore = (loadedState: LoadedState): AppStore =>
   createStore<AppState>(() => ({
     ...loadedState,
     revision: 0,
+    dataGeneration: 0,
     refreshError: null,
     assistedStep: null,
     inAppReminders: [],

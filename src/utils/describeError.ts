@@ -1,4 +1,5 @@
 import {strings} from '@constants/languages';
+import {BackupError} from '@domain/backup/BackupError';
 import type {Day} from '@domain/calendar/day';
 import {LedgerError, type LedgerViolation} from '@domain/ledger/LedgerError';
 import {ValidationError} from '@domain/ValidationError';
@@ -34,6 +35,9 @@ export const getErrorMessage = (error: unknown): string =>
 export const describeError = (error: unknown, today: Day): string => {
   if (error instanceof ValidationError) {
     return error.message;
+  }
+  if (error instanceof BackupError) {
+    return strings.backup.errors[error.code];
   }
   if (error instanceof LedgerError) {
     return describeViolation(error.violation, today);

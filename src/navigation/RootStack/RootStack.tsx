@@ -14,13 +14,18 @@ const DOCUMENT_TITLE_OPTIONS = {enabled: false};
 export const RootStack = () => {
   const {background} = useColors();
   const isOnboarded = useAppStore(({accounts}) => accounts.length > 0);
+  // Open screens hold ids that a restore or an erase invalidates.
+  const dataGeneration = useAppStore(state => state.dataGeneration);
   const animation = useReducedMotion() ? 'none' : 'default';
   const theme = useMemo(
     () => ({...DefaultTheme, colors: {...DefaultTheme.colors, background}}),
     [background],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE_OPTIONS}>
+    <NavigationContainer
+      key={dataGeneration}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE_OPTIONS}>
       <Stack.Navigator screenOptions={{headerShown: false, animation}}>
         {isOnboarded ? (
           <>
