@@ -3,6 +3,7 @@ export {backup} from './backup';
 export {balance} from './balance';
 export {categories} from './categories';
 export {common} from './common';
+export {dataExport} from './dataExport';
 export {debts} from './debts';
 export {device} from './device';
 export {errors} from './errors';
