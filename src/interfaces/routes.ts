@@ -87,7 +87,11 @@ export type RootStackParams = {
   ProductDetail: {productId: number};
 
   // Settings
+  About: undefined;
+  Backup: undefined;
+  Export: undefined;
   Rates: {currency?: string} | undefined;
+  UsageData: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> =

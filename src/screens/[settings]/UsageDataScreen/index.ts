@@ -1,0 +1,1 @@
+export {UsageDataScreen} from './UsageDataScreen';
