@@ -1,4 +1,4 @@
-import type {Database, SqlValue} from '@interfaces/database';
+import type {Database, SqlStatement, SqlValue} from '@interfaces/database';
 import {queryValue} from '../../sql';
 import type {TableSchema} from './schema';
 
@@ -6,27 +6,36 @@ type Row = Record<string, SqlValue>;
 
 const ROWS_PER_PAGE = 500;
 
-/** SQLite 3.9 has no row values, so `(a, b) > (?1, ?2)` is written out. */
-const buildKeyCondition = (keyColumns: string[], index = 0): string => {
-  const column = keyColumns[index];
-  const parameter = `?${index + 1}`;
-  return index === keyColumns.length - 1
-    ? `${column} > ${parameter}`
-    : `${column} >= ${parameter} AND (${column} > ${parameter}
-        OR ${buildKeyCondition(keyColumns, index + 1)})`;
+/** SQLite 3.9 has no row values, so `(a, b) > (?, ?)` is written out. */
+const buildKeyCondition = (
+  keyColumns: string[],
+  previousRow: Row,
+): Required<SqlStatement> => {
+  const [column, ...laterColumns] = keyColumns;
+  const value = previousRow[column!]!;
+  if (laterColumns.length === 0) {
+    return {sql: `${column} > ?`, params: [value]};
+  }
+  const {sql, params} = buildKeyCondition(laterColumns, previousRow);
+  return {
+    sql: `${column} >= ? AND (${column} > ? OR ${sql})`,
+    params: [value, value, ...params],
+  };
 };
 
 const queryRowsAfter = (
   database: Database,
   {name, keyColumns}: TableSchema,
   previousRow?: Row,
-) =>
-  database.query<Row>(
-    `SELECT ${keyColumns.includes('rowid') ? 'rowid AS rowid, *' : '*'} FROM ${name}
-    ${previousRow ? `WHERE ${buildKeyCondition(keyColumns)}` : ''}
+) => {
+  const columns = keyColumns.includes('rowid') ? 'rowid AS rowid, *' : '*';
+  const condition = previousRow && buildKeyCondition(keyColumns, previousRow);
+  return database.query<Row>(
+    `SELECT ${columns} FROM ${name} WHERE ${condition?.sql ?? 1}
     ORDER BY ${keyColumns.join(', ')} LIMIT ${ROWS_PER_PAGE}`,
-    previousRow && keyColumns.map(column => previousRow[column]!),
+    condition?.params,
   );
+};
 
 export const queryRowCount = async (
   database: Database,
