@@ -4,9 +4,10 @@ import {SelectBox} from '@components/molecules/SelectBox';
 import {getAccountIcon} from '@constants/icons/accountIcons';
 import {strings} from '@constants/languages';
 import {getAccount, type Account} from '@domain/ledger/account';
+import type {Money} from '@domain/money/money';
 import {useLens} from '@hooks/useLens';
 import type {FieldBinding} from '@interfaces/formField';
-import {OptionSheet} from '../OptionSheet';
+import {OptionSheet, type SheetOption} from '../OptionSheet';
 
 interface AccountFieldProps<
   Values extends FieldValues,
@@ -17,6 +18,16 @@ interface AccountFieldProps<
   hint?: string;
   onSelect?(account: Account): void;
 }
+
+export const toAccountOption = (
+  account: Account,
+  formatAmount: (money: Money) => string,
+): SheetOption<string> => ({
+  ...getAccountIcon(account),
+  value: account.id,
+  title: account.name,
+  subtitle: formatAmount({amount: account.balance, currency: account.currency}),
+});
 
 export const AccountField = <Values extends FieldValues, Output>({
   control,
@@ -42,15 +53,9 @@ export const AccountField = <Values extends FieldValues, Output>({
         title={label}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        options={accounts.map(account => ({
-          ...getAccountIcon(account),
-          value: account.id,
-          title: account.name,
-          subtitle: formatAmount({
-            amount: account.balance,
-            currency: account.currency,
-          }),
-        }))}
+        options={accounts.map(account =>
+          toAccountOption(account, formatAmount),
+        )}
         value={field.value}
         onSelect={accountId => {
           field.onChange(accountId);
