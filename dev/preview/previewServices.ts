@@ -17,6 +17,9 @@ import {BrowserWebPage} from './standIns/BrowserWebPage';
 
 const {getState, setState} = usePreviewState;
 
+const getCameraPermission = () =>
+  getState().isCameraDenied ? 'denied' : 'granted';
+
 export const previewServices: Services = {
   ...browserBackend,
   openDatabase: openBrowserDatabase,
@@ -39,8 +42,8 @@ export const previewServices: Services = {
     DatePicker: BrowserDatePicker,
     WebPage: BrowserWebPage,
   },
-  requestCameraPermission: async () =>
-    getState().isCameraDenied ? 'denied' : 'granted',
+  getCameraPermission,
+  requestCameraPermission: async () => getCameraPermission(),
   // Stands for a visit to the phone's settings in which the user allows both.
   openSystemSettings: async () => {
     setState({isCameraDenied: false, areNotificationsDenied: false});

@@ -4,7 +4,7 @@ import {createBackendClient} from '@api/createBackendClient';
 import type {SystemEvents} from '@interfaces/events';
 import type {Services} from '@interfaces/services';
 import {onForeground} from './appState';
-import {requestCameraPermission} from './cameraPermission';
+import {getCameraPermission, requestCameraPermission} from './cameraPermission';
 import {clipboard} from './clipboard';
 import {onReconnect} from './connectivity';
 import {openDeviceDatabase} from './database';
@@ -47,6 +47,7 @@ export const createDeviceServices = ({
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     WebPage,
   },
+  getCameraPermission,
   requestCameraPermission,
   openSystemSettings: () => Linking.openSettings(),
   captureView,

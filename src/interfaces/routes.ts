@@ -76,12 +76,20 @@ export type RootStackParams = {
   UnexplainedSpending: {month?: Month} | undefined;
 
   // Receipts
+  OfficialCopy: {url: string};
+  PasteLink: undefined;
+  ReceiptCleanup: undefined;
   ReceiptDetail: {receiptId: string};
+  ReceiptEditor: {receiptId: string};
+  ReceiptPhoto: {receiptId: string};
   /** `isExternal` marks input from another app, which is never kept without a tap. */
   ReceiptPreview: {isExternal: boolean} & (
     {source: 'qr' | 'link'; text: string} | {source: 'pdf'; uri: string}
   );
-  Scanner: undefined;
+  RenameShop: {shopId: string; name: string};
+  /** With `receiptId`, a photo goes to that receipt instead of starting a new one. */
+  Scanner: {isPhotoOnly?: boolean; receiptId?: string} | undefined;
+  WarrantyEditor: {receiptId: string};
 
   // Prices
   ProductDetail: {productId: number};

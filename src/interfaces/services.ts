@@ -32,6 +32,8 @@ export interface Services extends CoreServices {
   filePicker: FilePicker;
   sharing: Sharing;
   views: NativeViews;
+  /** Never prompts. */
+  getCameraPermission(): PermissionStatus;
   requestCameraPermission(): Promise<PermissionStatus>;
   openSystemSettings(): Promise<void>;
   /** Renders `view` to a temporary PNG file and returns its URI. */

@@ -1,5 +1,6 @@
+import {listFilePaths} from '@db/queries/receiptFiles';
 import {queryReceiptsByStatus} from '@db/queries/receipts';
-import {buildInserts} from '@db/sql';
+import {buildDelete, buildInserts} from '@db/sql';
 import {toDay} from '@domain/calendar/day';
 import {findReceiptLink} from '@domain/receipts/link';
 import {canLookUp} from '@domain/receipts/lookup';
@@ -7,7 +8,7 @@ import type {ResolvedReceipt} from '@domain/receipts/resolvedReceipt';
 import {commitWrite} from '../commitWrite';
 import {recordActivity} from '../recordActivity';
 import type {Runtime} from '../runtime';
-import {importReceiptFile, type ReceiptFile} from './files';
+import {deleteUnusedFiles, importReceiptFile, type ReceiptFile} from './files';
 import {ScanRefusedError, type DuplicateOptions} from './refusals';
 import {
   buildStatusChange,
@@ -69,6 +70,19 @@ export const saveDraft = async (
   });
   if (previous?.status === 'draft') {
     await recordActivity(runtime, 'receiptSaved');
+  }
+};
+
+/** Deletes the receipt only if it was never saved. */
+export const discardDraft = async (
+  runtime: Runtime,
+  receiptId: string,
+): Promise<void> => {
+  const previous = await writeReceipt(runtime, receiptId, async ({status}) =>
+    status === 'draft' ? [buildDelete('receipts', receiptId)] : [],
+  );
+  if (previous?.status === 'draft') {
+    await deleteUnusedFiles(runtime, listFilePaths(previous));
   }
 };
 

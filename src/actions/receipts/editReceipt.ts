@@ -73,7 +73,7 @@ export const renameShop = (
 ): Promise<void> =>
   commitWrite(runtime, async () => [buildShopRename(shopId, name)]);
 
-/** Deletes a draft, or a receipt with its prices and files. */
+/** Deletes a receipt with its prices and files. */
 export const deleteReceipt = async (
   runtime: Runtime,
   receiptId: string,

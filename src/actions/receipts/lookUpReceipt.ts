@@ -11,7 +11,7 @@ import type {LookupFailure} from '@domain/receipts/receipt';
 import type {ResolvedReceipt} from '@domain/receipts/resolvedReceipt';
 import {recordActivity} from '../recordActivity';
 import type {Runtime} from '../runtime';
-import {deleteReceipt} from './editReceipt';
+import {discardDraft} from './drafts';
 import {
   assertNewPurchase,
   ScanRefusedError,
@@ -137,7 +137,7 @@ export const lookUpReceipt = async (
     return resolved;
   } catch (error) {
     if (error instanceof ScanRefusedError) {
-      await deleteReceipt(runtime, receiptId);
+      await discardDraft(runtime, receiptId);
     }
     throw error;
   } finally {

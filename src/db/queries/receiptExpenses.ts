@@ -13,9 +13,6 @@ export interface ReceiptExpense extends Money {
   date: Day;
 }
 
-export const IS_NOT_REVERSED = `NOT EXISTS (SELECT 1 FROM transactions AS reversal
-  WHERE reversal.reversesId = transactions.id)`;
-
 export const queryReceiptExpense = (
   database: Database,
   receiptId: string,
@@ -23,7 +20,7 @@ export const queryReceiptExpense = (
   queryFirstRow(
     database,
     `SELECT id AS transactionId, accountId, categoryId, date, amount, currency
-    FROM transactions WHERE receiptId = ? AND ${IS_NOT_REVERSED}`,
+    FROM active_transactions WHERE receiptId = ?`,
     [receiptId],
   );
 
@@ -34,9 +31,10 @@ export const queryLastAccountIdAtShop = (
   queryValue(
     database,
     `SELECT accountId AS value
-    FROM receipts CROSS JOIN transactions ON transactions.receiptId = receipts.id
-    WHERE shopId = ? AND ${IS_NOT_REVERSED}
-    ORDER BY transactions.id DESC LIMIT 1`,
+    FROM receipts
+    CROSS JOIN active_transactions AS expense ON expense.receiptId = receipts.id
+    WHERE shopId = ?
+    ORDER BY expense.id DESC LIMIT 1`,
     [shopId],
   );
 

@@ -54,7 +54,6 @@ export const receipts = {
       'The shop hasn’t reported this receipt yet, which can take two days. Daysworth keeps trying.',
     expired: (dayCount: number) =>
       `The items didn’t arrive in ${dayCount} days, so Daysworth stopped asking. The receipt stays.`,
-    needsDetails: 'Add the shop and total to finish this receipt.',
     retry: 'Try now',
     retrying: 'Trying…',
     succeeded: 'The items have arrived',
@@ -87,7 +86,6 @@ export const receipts = {
     saveShopName: 'Save name',
     shopRenamed: 'Shop renamed',
     editDetails: 'Change the details',
-    editDetailsHint: 'Shop, date and total',
   },
   removal: {
     button: 'Delete receipt',
@@ -102,6 +100,7 @@ export const receipts = {
   editor: {
     subtitle: 'Shop, date and total',
     shop: 'Shop',
+    recentShops: 'Recent shops',
   },
   expense: {
     log: (account: string) => `Log total as expense · ${account}`,
@@ -116,6 +115,8 @@ export const receipts = {
       `How much was ${total} in ${currency}?`,
     amountLabel: (account: string) => `Amount in ${account}`,
     amountHint: 'There’s no rate for this yet, so type the amount.',
+    linkedExpense: 'Logged as an expense',
+    linkedRefund: 'Logged as a refund',
     logged: 'Expense logged',
     refundLogged: 'Refund logged',
     explained: (amount: string, date: string) =>
@@ -149,7 +150,6 @@ export const receipts = {
   },
   field: {
     none: 'No receipt',
-    emptyTitle: 'No receipt to link',
     empty: 'Receipts whose total isn’t logged yet appear here.',
   },
   cleanup: {

@@ -1,0 +1,1 @@
+export {ReceiptCleanupScreen} from './ReceiptCleanupScreen';

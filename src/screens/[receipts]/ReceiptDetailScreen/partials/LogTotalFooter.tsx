@@ -1,0 +1,104 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Chip} from '@components/atoms/Chip';
+import {toAccountOption} from '@components/organisms/AccountField';
+import {OptionSheet} from '@components/organisms/OptionSheet';
+import {getAccountIcon} from '@constants/icons/accountIcons';
+import {getCategoryIcon} from '@constants/icons/categoryIcons';
+import {strings} from '@constants/languages';
+import {SPACING} from '@constants/theme/metrics';
+import type {ReceiptDetail} from '@db/queries/receiptDetail';
+import type {Money} from '@domain/money/money';
+import {
+  canPayReceipt,
+  selectPayingAccount,
+} from '@domain/receipts/receiptExpense';
+import {useAppStore} from '@hooks/useAppStore';
+import {useLens} from '@hooks/useLens';
+import {LogTotalButtons} from './LogTotalButtons';
+
+const text = strings.receipts.expense;
+
+/** Logs the total in one tap, with chips to change the suggested account and category. */
+export const LogTotalFooter = ({
+  detail,
+  money,
+}: {
+  detail: ReceiptDetail;
+  money: Money;
+}) => {
+  const {formatAmount} = useLens();
+  const accounts = useAppStore(state => state.accounts.filter(canPayReceipt));
+  const categories = useAppStore(state =>
+    state.categories.filter(({type}) => type === 'expense'),
+  );
+  const [openSheet, setOpenSheet] = useState<'account' | 'category' | null>(
+    null,
+  );
+  // Each follows its suggestion, which can change when the items arrive, until the user chooses.
+  const [accountId = detail.lastAccountId, setAccountId] = useState<string>();
+  const [categoryId = detail.suggestedCategoryId, setCategoryId] = useState<
+    string | null
+  >();
+  const account = selectPayingAccount(accounts, money.currency, accountId);
+  const category = categories.find(({id}) => id === categoryId);
+  if (!account) {
+    return null;
+  }
+  const categoryName = category?.name ?? text.noCategory;
+  return (
+    <View>
+      <View style={styles.chips}>
+        <Chip
+          icon={getAccountIcon(account).icon}
+          label={account.name}
+          aria-label={`${text.paidFrom}: ${account.name}`}
+          onPress={() => setOpenSheet('account')}
+        />
+        <Chip
+          icon={getCategoryIcon(category).icon}
+          label={categoryName}
+          aria-label={`${strings.common.fields.category}: ${categoryName}`}
+          onPress={() => setOpenSheet('category')}
+        />
+      </View>
+      <LogTotalButtons
+        receipt={detail.receipt}
+        money={money}
+        account={account}
+        categoryId={categoryId}
+      />
+      <OptionSheet<string>
+        title={text.paidFrom}
+        isOpen={openSheet === 'account'}
+        onClose={() => setOpenSheet(null)}
+        options={accounts.map(option => toAccountOption(option, formatAmount))}
+        value={account.id}
+        onSelect={setAccountId}
+      />
+      <OptionSheet
+        title={strings.common.fields.category}
+        isOpen={openSheet === 'category'}
+        onClose={() => setOpenSheet(null)}
+        options={[...categories, undefined].map(option => ({
+          ...getCategoryIcon(option),
+          value: option?.id ?? null,
+          title: option?.name ?? text.noCategory,
+        }))}
+        value={categoryId}
+        onSelect={setCategoryId}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.xs,
+    marginBottom: SPACING.xs,
+  },
+});

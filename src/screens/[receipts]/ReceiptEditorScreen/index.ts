@@ -1,0 +1,1 @@
+export {ReceiptEditorScreen} from './ReceiptEditorScreen';

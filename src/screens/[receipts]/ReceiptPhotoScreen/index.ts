@@ -1,0 +1,1 @@
+export {ReceiptPhotoScreen} from './ReceiptPhotoScreen';

@@ -1,0 +1,1 @@
+export {RenameShopScreen} from './RenameShopScreen';

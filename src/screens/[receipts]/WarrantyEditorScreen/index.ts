@@ -1,0 +1,1 @@
+export {WarrantyEditorScreen} from './WarrantyEditorScreen';
