@@ -9,6 +9,8 @@ export const INITIAL_PREVIEW_STATE = {
   isDiskFull: false,
   isDatabaseCorrupt: false,
   clipboardText: '',
+  /** A code that the panel holds up to the camera, until the camera reads it. */
+  presentedQrText: '',
 };
 
 export type PreviewState = typeof INITIAL_PREVIEW_STATE;

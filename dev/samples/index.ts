@@ -4,6 +4,7 @@ import {HISTORY_SAMPLES} from './historySamples';
 import {HABIT_SAMPLES} from './habitSamples';
 import {INSIGHTS_SAMPLES} from './insightsSamples';
 import {LIFE_SAMPLE} from './life/lifeSample';
+import {RECEIPT_SAMPLES} from './receiptSamples';
 import {RUNWAY_SAMPLES} from './runwaySamples';
 import type {Sample} from './sample';
 
@@ -13,6 +14,7 @@ export const SAMPLES: Sample[] = [
   ...RUNWAY_SAMPLES,
   ...ENTRY_SAMPLES,
   ...HISTORY_SAMPLES,
+  ...RECEIPT_SAMPLES,
   ...DEBT_SAMPLES,
   ...HABIT_SAMPLES,
   ...INSIGHTS_SAMPLES,

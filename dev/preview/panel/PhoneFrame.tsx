@@ -3,6 +3,8 @@ import {SAMPLES} from '../../samples';
 import {INITIAL_PREVIEW_STATE, usePreviewState} from '../previewState';
 import {ClockControls} from './ClockControls';
 import {ConditionControls} from './ConditionControls';
+import {NotificationList} from './NotificationList';
+import {ReceiptControls} from './ReceiptControls';
 import './panel.css';
 
 /** Shows the app in a phone-sized frame, beside the controls of the simulated phone. */
@@ -41,6 +43,8 @@ export const PhoneFrame = ({initialSearch}: {initialSearch: string}) => {
         </div>
         <ClockControls />
         <ConditionControls />
+        <ReceiptControls onOpenSample={openSample} />
+        <NotificationList />
       </aside>
     </div>
   );

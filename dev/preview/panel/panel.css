@@ -70,3 +70,15 @@
   gap: 6px;
   padding: 2px 0;
 }
+
+.desk select.wide {
+  flex-basis: 100%;
+}
+
+.desk .notification {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 6px;
+  padding: 4px 0 4px 14px;
+}

@@ -7,7 +7,6 @@ import {Button} from '@components/atoms/Button';
 import {ActionTiles} from '@components/molecules/ActionTiles';
 import {Page} from '@components/templates/Page';
 import {strings} from '@constants/languages';
-import {isActive} from '@domain/ledger/account';
 import {useRuntime} from '@hooks/useRuntime';
 import type {RootScreenProps} from '@interfaces/routes';
 import {CameraUnavailable} from './partials/CameraUnavailable';

@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
-import {isActive} from '@domain/ledger/account';
 import {useRuntime} from '@hooks/useRuntime';
 import type {PermissionStatus} from '@interfaces/permission';
 
