@@ -11,7 +11,7 @@ import {
 import {recordActivity} from '@actions/recordActivity';
 import {findNextStep, listStepStatuses} from '@domain/habit/path';
 import {pathProgressSchema, setStepPostponed} from '@domain/habit/pathProgress';
-import {PATH_STEPS, UNLOCKING_STEPS} from '@domain/habit/pathSteps';
+import {PATH_STEPS, STEP_LOCKS} from '@domain/habit/pathSteps';
 import {createTestRuntime} from '../support/testRuntime';
 
 const listStatuses = (runtime, activeLocks = []) =>
@@ -120,7 +120,7 @@ describe('the next step', () => {
 
   test('whatever is locked, postponing reaches the end of the path', () => {
     fc.assert(
-      fc.property(fc.subarray(Object.keys(UNLOCKING_STEPS)), activeLocks => {
+      fc.property(fc.subarray(STEP_LOCKS), activeLocks => {
         const finalProgress = PATH_STEPS.reduce(progress => {
           const step = findNextStep(listStepStatuses(progress, activeLocks));
           return step ? setStepPostponed(progress, step.key, true) : progress;

@@ -1,9 +1,10 @@
 import type {PathProgress} from './pathProgress';
 import {
   PATH_STEPS,
+  STEP_LOCKS,
   UNLOCKING_STEPS,
-  type LockKey,
   type StepKey,
+  type StepLock,
 } from './pathSteps';
 
 export type StepState = 'locked' | 'suggested' | 'done_assisted' | 'mastered';
@@ -14,7 +15,7 @@ export interface StepStatus {
   number: number;
   state: StepState;
   /** Set only in the `locked` state. */
-  lock: LockKey | null;
+  lock: StepLock | null;
   /** Also true for a locked step whose unlocking step is postponed. */
   isPostponed: boolean;
   doneUnaidedAt: number | null;
@@ -29,7 +30,7 @@ export const getActionableStep = ({key, lock}: StepStatus): StepKey =>
 
 export const listStepStatuses = (
   {steps}: PathProgress,
-  activeLocks: readonly LockKey[],
+  activeLocks: readonly StepLock[],
 ): StepStatus[] =>
   PATH_STEPS.map(({key, lock}, index) => {
     const record = steps[key];
@@ -54,10 +55,8 @@ export const listStepStatuses = (
   });
 
 /** Returns the locks of the steps that are not done, the only ones worth checking. */
-export const listPendingLocks = (progress: PathProgress): LockKey[] =>
-  listStepStatuses(progress, Object.keys(UNLOCKING_STEPS) as LockKey[]).flatMap(
-    ({lock}) => lock ?? [],
-  );
+export const listPendingLocks = (progress: PathProgress): StepLock[] =>
+  listStepStatuses(progress, STEP_LOCKS).flatMap(({lock}) => lock ?? []);
 
 /** Prefers a step that can be done now. Returns null at the end of the path. */
 export const findNextStep = (

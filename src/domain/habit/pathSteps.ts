@@ -14,11 +14,14 @@ export const UNLOCKING_STEPS = {
 
 export type LockKey = keyof typeof UNLOCKING_STEPS;
 
+/** The locks of steps. The others belong only to screens. */
+export type StepLock = Exclude<LockKey, 'products' | 'inflation'>;
+
 const defineStep = <Key extends string, Screen extends string>(
   key: Key,
   activity: UsageEventName,
   screen: Screen,
-  lock: LockKey | null = null,
+  lock: StepLock | null = null,
 ) => ({key, activity, screen, lock});
 
 /** In teaching order. `activity` completes a step, and `screen` is where it starts. */
@@ -35,11 +38,13 @@ export const PATH_STEPS = [
   defineStep('receipt', 'receiptSaved', 'Scanner'),
   defineStep('warranty', 'warrantySet', 'Receipts', 'warranty'),
   defineStep('shops', 'shopsCompared', 'Shops', 'shops'),
-  defineStep('inflation', 'productTracked', 'Inflation', 'inflation'),
+  defineStep('inflation', 'productTracked', 'Inflation'),
 ] as const;
 
 export type PathStep = (typeof PATH_STEPS)[number];
 export type StepKey = PathStep['key'];
+
+export const STEP_LOCKS = PATH_STEPS.flatMap(({lock}) => lock ?? []);
 
 export const getPathStep = (key: StepKey): PathStep =>
   PATH_STEPS.find(step => step.key === key)!;

@@ -1,4 +1,3 @@
-import type {StepState} from '@domain/habit/path';
 import type {LockKey, StepKey} from '@domain/habit/pathSteps';
 import {formatCount} from './plural';
 
@@ -88,7 +87,7 @@ const locks: Record<LockKey, LockText> = {
   },
   spending: {
     title: 'No spending to show yet',
-    condition: 'Unlocks with your first balance update or expense.',
+    condition: 'Unlocks when a balance changes, or you add an expense.',
     reason: 'Spending is worked out from how your balances change.',
     button: UPDATE_BALANCE,
   },
@@ -100,8 +99,9 @@ const locks: Record<LockKey, LockText> = {
   },
   trend: {
     title: 'Your trend needs two balances',
-    condition: 'Unlocks with balances from two different days.',
-    reason: 'One balance is a dot, and it takes two to draw a line.',
+    condition:
+      'Unlocks with a second balance. The line starts at 14 days of history.',
+    reason: 'A single balance can’t show which way you’re heading.',
     button: UPDATE_BALANCE,
   },
   warranty: {
@@ -131,17 +131,9 @@ const locks: Record<LockKey, LockText> = {
   },
 };
 
-const states: Record<StepState, string> = {
-  locked: 'Locked',
-  suggested: 'Ready',
-  done_assisted: 'Done with help',
-  mastered: 'Mastered',
-};
-
 export const path = {
   steps,
   locks,
-  states,
   addEarlierBalance: 'Add an earlier balance',
   nextStep: (number: number, stepCount: number) =>
     `Next step · ${number} of ${stepCount}`,
@@ -149,9 +141,10 @@ export const path = {
   postponed: 'Step put off',
   postponedDetail: 'It waits in Your path.',
   noRunway:
-    'Your runway reads “—” until there are 14 days of history. Know an earlier balance? Then you can have it today.',
+    'The “—” stays until you have 14 days of history. An earlier balance gives you a runway today.',
   runwayIsReady:
-    'Your runway reads “—”, but its 14 days of history have passed. One balance update will show it.',
+    'Your first 14 days have passed. One balance update turns the “—” into your runway.',
+  showRunway: 'Get my runway',
   endEyebrow: (doneCount: number, stepCount: number) =>
     `Your path · ${doneCount} of ${stepCount}`,
   completeTitle: 'You’ve walked the whole path',
@@ -159,15 +152,18 @@ export const path = {
   completeMessage: 'From here, a few minutes a month keeps your runway true.',
   caughtUpMessage: (postponedCount: number) =>
     `You put off ${formatCount(postponedCount, 'step')}. Pick up again whenever you like.`,
+  hideEnd: 'Hide',
+  subtitle: 'One step at a time',
   doneCaption: 'Steps done',
   doneCount: (doneCount: number, stepCount: number) =>
     `${doneCount} of ${stepCount}`,
   masteredCount: (count: number) => `${count} mastered`,
-  masteryRule: 'A step is mastered once you do it on your own, without the card.',
+  masteryRule:
+    'A step is mastered once you do it on your own, without the card.',
   nextBadge: 'Next',
   postponedBadge: 'Put off',
   resume: 'Resume',
   resumed: 'Back on your path',
-  assistedDetail: 'Do it once on your own to master it.',
-  masteredDetail: (date: string) => `On your own since ${date}`,
+  assistedDetail: 'Done with help. Do it once on your own to master it.',
+  masteredDetail: (date: string) => `Mastered on ${date}`,
 };

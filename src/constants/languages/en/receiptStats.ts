@@ -3,7 +3,7 @@ import {formatCount} from './plural';
 export const receiptStats = {
   title: 'Receipt stats',
   subtitle: 'Your scanning habit',
-  receiptsKept: (count: number) =>
+  countCaption: (count: number) =>
     count === 1 ? 'receipt scanned' : 'receipts scanned',
   weeklyStreak: (weekCount: number) =>
     weekCount === 0 ? 'Ready for a new streak' : `${weekCount}-week streak`,
@@ -12,11 +12,12 @@ export const receiptStats = {
   receiptCount: (count: number) => formatCount(count, 'receipt'),
   share: 'Share card',
   shareHint: 'The card shows counts only, never what you spent.',
-  shareFailed: 'The card couldn’t be shared. Check that your phone has free space.',
+  shareFailed:
+    'The card couldn’t be shared. Check that your phone has free space.',
   scanHint: (weekCount: number) =>
     weekCount === 0
       ? 'One receipt starts a new streak'
-      : 'One by Sunday keeps your streak going',
+      : 'One by Sunday keeps the streak',
   emptyTitle: 'No receipts yet',
   emptyMessage:
     'Scan one a week to build a streak, and get a card that you can share.',

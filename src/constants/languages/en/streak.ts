@@ -22,6 +22,7 @@ export const streak = {
   pill: (length: string) => `Streak: ${length}`,
   current: 'Current streak',
   best: 'Best streak',
+  bestLength: (length: string) => `Best: ${length}`,
   kept: (cadence: Cadence) =>
     `${RUNNING_PERIODS[cadence]} is kept. Nothing more to do.`,
   open: (cadence: Cadence, lastDate: string | null) =>
@@ -32,16 +33,17 @@ export const streak = {
     `Next freeze in ${formatCount(remainingCount, `kept ${cadence}`)}`,
   freezesFull: 'You hold all the freezes you can',
   freezeRule: (periodCount: number, cadence: Cadence) =>
-    `Every ${formatCount(periodCount, cadence)} in a row earn a freeze. If you miss a ${cadence}, it steps in by itself.`,
-  calendar: 'Calendar',
+    `Keep ${formatCount(periodCount, cadence)} in a row to earn one. It covers a missed ${cadence} by itself.`,
   earlier: 'Earlier',
   later: 'Later',
   statuses,
+  weekOf: (date: string) => `Week of ${date}`,
+  weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   cadence: 'Your rhythm',
   cadences: {day: 'Daily', week: 'Weekly', month: 'Monthly'},
   cadenceHint: 'Changing it recounts your history. Nothing is lost.',
   reminder: 'Reminder',
   reminderOff: 'Switched off',
   reminderTime: (hour: number, cadence: Cadence) =>
-    `At ${hour}:00${cadence === 'day' ? '' : ' on its last day'}, if the ${cadence} is still open`,
+    `At ${hour}:00${cadence === 'day' ? '' : ` on the ${cadence}’s last day`}, if nothing is logged yet`,
 };

@@ -6,9 +6,12 @@ import {strings} from '@constants/languages';
 import {useAppStore} from '@hooks/useAppStore';
 import {useRuntime} from '@hooks/useRuntime';
 import {formatDayPattern} from '@utils/formatDate';
+import {DueReminders} from './partials/DueReminders';
 import {HomeButtons} from './partials/HomeButtons';
 import {HomeRows} from './partials/HomeRows';
+import {NextStepCard} from './partials/NextStepCard';
 import {RunwayCard} from './partials/RunwayCard';
+import {StreakPill} from './partials/StreakPill';
 
 export const HomeScreen = () => {
   const runtime = useRuntime();
@@ -18,7 +21,7 @@ export const HomeScreen = () => {
     <Page
       title={strings.home.title}
       subtitle={formatDayPattern(today, 'EEEE, d MMM')}
-      trailing={null}>
+      trailing={<StreakPill />}>
       <PageScroll>
         {isOutOfDate && (
           <Notice
@@ -32,6 +35,8 @@ export const HomeScreen = () => {
         )}
         <RunwayCard />
         <HomeButtons />
+        <DueReminders />
+        <NextStepCard />
         <HomeRows />
       </PageScroll>
     </Page>

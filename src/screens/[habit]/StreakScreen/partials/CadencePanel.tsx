@@ -1,0 +1,63 @@
+import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
+import {StyleSheet, View} from 'react-native';
+import {updateSettings} from '@actions/settings';
+import {AppText} from '@components/atoms/AppText';
+import {ChipGroup} from '@components/molecules/ChipGroup';
+import {ListRow} from '@components/molecules/ListRow';
+import {RowGroup} from '@components/molecules/RowGroup';
+import {SectionTitle} from '@components/molecules/SectionTitle';
+import {strings} from '@constants/languages';
+import {SPACING} from '@constants/theme/metrics';
+import {CADENCES} from '@domain/settings/settings';
+import {useAction} from '@hooks/useAction';
+import {useAppNavigation} from '@hooks/useAppNavigation';
+import {useAppStore} from '@hooks/useAppStore';
+import {useRuntime} from '@hooks/useRuntime';
+
+const text = strings.streak;
+const CADENCE_OPTIONS = CADENCES.map(value => ({
+  value,
+  label: text.cadences[value],
+}));
+
+export const CadencePanel = () => {
+  const runtime = useRuntime();
+  const navigation = useAppNavigation();
+  const {runAction} = useAction();
+  const settings = useAppStore(state => state.settings);
+  return (
+    <>
+      <SectionTitle title={text.cadence} />
+      <RowGroup>
+        <View style={styles.picker}>
+          <ChipGroup
+            label={text.cadence}
+            options={CADENCE_OPTIONS}
+            value={settings.cadence}
+            onChange={cadence =>
+              runAction(() => updateSettings(runtime, {cadence}))
+            }
+          />
+          <AppText variant="caption" color="textMuted">
+            {text.cadenceHint}
+          </AppText>
+        </View>
+        <ListRow
+          icon={faBell}
+          tint="gold"
+          title={text.reminder}
+          subtitle={
+            settings.areRemindersEnabled
+              ? text.reminderTime(settings.reminderHour, settings.cadence)
+              : text.reminderOff
+          }
+          onPress={() => navigation.popTo('Menu', {screen: 'Settings'})}
+        />
+      </RowGroup>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  picker: {gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.md},
+});
