@@ -5,18 +5,25 @@ import {
   queryAccounts,
 } from '@db/queries/accounts';
 import {queryLedgerPlan} from '@db/queries/ledgerPlan';
+import {queryCurrentRunway} from '@db/queries/runway';
 import {buildTransactionInserts} from '@db/queries/transactions';
 import {buildUpdate} from '@db/sql';
 import type {Day} from '@domain/calendar/day';
 import {
   assertActive,
   getAccount,
+  isActive,
   type Account,
   type AccountDetails,
 } from '@domain/ledger/account';
+import {
+  findLoanPaidFrom,
+  listOtherSpendingAccounts,
+} from '@domain/ledger/archiving';
 import type {Entry} from '@domain/ledger/entry';
 import {LedgerError} from '@domain/ledger/LedgerError';
 import {getAccountLines, sumAmounts} from '@domain/ledger/transaction';
+import type {CurrentRunway} from '@domain/runway/countdown';
 import {normalizeText} from '@domain/text/normalizeText';
 import {ValidationError} from '@domain/ValidationError';
 import {commitWrite} from './commitWrite';
@@ -86,6 +93,19 @@ export const addAccount = async (
   return id;
 };
 
+// Stored lines would change meaning: a debt's sign and spending rules differ.
+const assertSameDebtKind = (
+  account: Account,
+  {kind, loan}: Pick<AccountDetails, 'kind' | 'loan'>,
+) => {
+  if (
+    (kind === 'debt') !== (account.kind === 'debt') ||
+    (loan === null) !== (account.loan === null)
+  ) {
+    throw new ValidationError(strings.accounts.fixedKind);
+  }
+};
+
 /** The currency is fixed, because the account's lines carry it. */
 export const editAccount = (
   runtime: Runtime,
@@ -94,7 +114,9 @@ export const editAccount = (
 ): Promise<void> =>
   commitWrite(runtime, async () => {
     const accounts = await queryAccounts(runtime.database);
-    assertActive(getAccount(accounts, id));
+    const account = getAccount(accounts, id);
+    assertActive(account);
+    assertSameDebtKind(account, details);
     assertUniqueName(
       details.name,
       accounts.filter(account => account.id !== id),
@@ -102,36 +124,85 @@ export const editAccount = (
     return buildAccountUpdates(id, details);
   });
 
+const assertArchivable = (account: Account, accounts: readonly Account[]) => {
+  assertActive(account);
+  const text = strings.accounts.archive;
+  if (listOtherSpendingAccounts(accounts, account.id).length === 0) {
+    throw new ValidationError(text.lastAccount(account.name));
+  }
+  const loan = findLoanPaidFrom(accounts, account.id);
+  if (loan) {
+    throw new ValidationError(text.paysLoan(account.name, loan.name));
+  }
+};
+
+const planArchive = async (
+  {database, services}: Runtime,
+  id: string,
+  closingEntry: Entry | null,
+) => {
+  const accounts = await queryAccounts(database);
+  const account = getAccount(accounts, id);
+  assertArchivable(account, accounts);
+  const plan = await queryLedgerPlan(
+    database,
+    accounts,
+    closingEntry ? [{entry: closingEntry}] : [],
+    services.getNow(),
+  );
+  if (
+    account.balance + sumAmounts(getAccountLines(plan.transactions, id)) !==
+    0
+  ) {
+    throw new LedgerError({code: 'nonZeroBalance', accountName: account.name});
+  }
+  return plan;
+};
+
 /** Archives an account that is at zero once `closingEntry`, if given, is added. */
 export const archiveAccount = (
   runtime: Runtime,
   id: string,
-  closingEntry?: Entry,
+  closingEntry: Entry | null = null,
 ): Promise<void> =>
   commitWrite(runtime, async () => {
-    const {database, services, store} = runtime;
-    const accounts = await queryAccounts(database);
-    const account = getAccount(accounts, id);
-    assertActive(account);
-    const {transactions} = await queryLedgerPlan(
-      database,
-      accounts,
-      closingEntry ? [{entry: closingEntry}] : [],
-      services.getNow(),
-    );
-    if (account.balance + sumAmounts(getAccountLines(transactions, id)) !== 0) {
-      throw new LedgerError({
-        code: 'nonZeroBalance',
-        accountName: account.name,
-      });
-    }
+    const {transactions} = await planArchive(runtime, id, closingEntry);
     return [
       ...buildTransactionInserts(transactions),
-      buildUpdate('accounts', id, {archivedDay: store.getState().today}),
+      buildUpdate('accounts', id, {
+        archivedDay: runtime.store.getState().today,
+      }),
     ];
   });
 
+/** Returns the runway after `archiveAccount`, which also ends the account's pace. */
+export const previewArchive = (
+  runtime: Runtime,
+  id: string,
+  closingEntry: Entry | null,
+): Promise<CurrentRunway> =>
+  runtime.writeMutex.runExclusive(async () => {
+    const {accounts, converter, settings, today} = runtime.store.getState();
+    const input = {
+      accounts: accounts.map(account =>
+        account.id === id ? {...account, archivedDay: today} : account,
+      ),
+      homeCurrency: settings.homeCurrency,
+      converter,
+      plan: await planArchive(runtime, id, closingEntry),
+    };
+    return queryCurrentRunway(runtime.database, input, today);
+  });
+
 export const restoreAccount = (runtime: Runtime, id: string): Promise<void> =>
-  commitWrite(runtime, async () => [
-    buildUpdate('accounts', id, {archivedDay: null}),
-  ]);
+  commitWrite(runtime, async () => {
+    const accounts = await queryAccounts(runtime.database);
+    const {name, loan} = getAccount(accounts, id);
+    const payingAccount = loan && getAccount(accounts, loan.payingAccountId);
+    if (payingAccount && !isActive(payingAccount)) {
+      throw new ValidationError(
+        strings.accounts.archivedPayingAccount(name, payingAccount.name),
+      );
+    }
+    return [buildUpdate('accounts', id, {archivedDay: null})];
+  });

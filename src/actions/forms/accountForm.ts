@@ -11,7 +11,7 @@ import {
   currencyField,
   nameField,
 } from './fields';
-import type {FormSchemaFactory} from './formSchema';
+import type {FormContext, FormSchemaFactory} from './formSchema';
 
 export interface AccountFormValues {
   name: string;
@@ -23,16 +23,23 @@ export interface AccountFormValues {
   isInRunway: boolean;
 }
 
+export const createAccountFields = (
+  currency: string,
+  context: FormContext,
+) => ({
+  name: nameField,
+  kind: z.enum(ACCOUNT_KINDS),
+  currency: currencyField,
+  balance: createAmountField(currency, context, 'any'),
+});
+
 export const createAccountSchema: FormSchemaFactory<
   AccountFormValues,
   NewAccount
 > = (values, context) =>
   z
     .object({
-      name: nameField,
-      kind: z.enum(ACCOUNT_KINDS),
-      currency: currencyField,
-      balance: createAmountField(values.currency, context, 'any'),
+      ...createAccountFields(values.currency, context),
       date: createDateField(context),
       isInRunway: z.boolean(),
     })
@@ -41,3 +48,18 @@ export const createAccountSchema: FormSchemaFactory<
       balance: negateIfDebt(fields.kind, fields.balance),
       loan: null,
     }));
+
+type AccountEditValues = Pick<
+  AccountFormValues,
+  'name' | 'kind' | 'isInRunway'
+>;
+
+export const createAccountEditSchema: FormSchemaFactory<
+  AccountEditValues,
+  AccountEditValues
+> = () =>
+  z.object({
+    name: nameField,
+    kind: z.enum(ACCOUNT_KINDS),
+    isInRunway: z.boolean(),
+  });

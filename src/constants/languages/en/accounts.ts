@@ -1,8 +1,9 @@
 import {common} from './common';
 
 export const accounts = {
-  lastUpdate: (dayCount: number) =>
-    dayCount > 0 ? common.daysAgo(dayCount) : 'Updated today',
+  updated: 'Updated',
+  updateAge: (dayCount: number) =>
+    dayCount > 0 ? common.daysAgo(dayCount) : 'today',
   archivedBadge: 'Archived',
   add: 'Add account',
   details: 'Details',
@@ -12,11 +13,9 @@ export const accounts = {
   detail: {
     balance: 'Balance',
     owed: 'You owe',
-    lastUpdate: (date: string) => `Last updated ${date}`,
+    homeWorth: (amount: string) => `About ${amount}`,
     notInRunway: 'Not in runway',
     update: 'Update',
-    income: 'Income',
-    expense: 'Expense',
     transfer: 'Transfer',
     repay: 'Repay',
     payment: 'Payment',
@@ -30,6 +29,7 @@ export const accounts = {
   editor: {
     addTitle: 'Add',
     addSubtitle: 'A new account',
+    addLoan: 'Add a loan instead',
     editTitle: 'Edit',
     kind: 'Kind of account',
     date: 'Balance on',
@@ -50,7 +50,7 @@ export const accounts = {
       question: 'Where did the rest go?',
       moved: 'Moved to another account',
       gone: 'Spent or gone',
-      goneHint: 'Counted as unexplained spending',
+      goneHint: 'Counted as spending',
       otherAccount: 'Moved to',
       otherAmount: (name: string) => `What arrived in ${name}`,
     },
@@ -66,6 +66,7 @@ export const accounts = {
     transferHint: 'A transfer, so it isn’t spending',
     paymentHint: 'A one-off debt payment',
     submit: 'Archive account',
+    stillNeeded: 'This account is still needed',
     archived: (name: string) => `${name} archived`,
     lastAccount: (name: string) =>
       `${name} is your only account for income and spending. Add another before archiving it.`,
@@ -73,6 +74,8 @@ export const accounts = {
       `${loanName} is paid from ${name}. Choose another account for that loan first.`,
     editLoan: (name: string) => `Edit ${name}`,
   },
+  archivedPayingAccount: (loanName: string, name: string) =>
+    `${loanName} is paid from ${name}. Restore that account first.`,
   fixedKind:
     'An account can’t become a debt, or stop being one. Add a new account instead.',
 };

@@ -12,7 +12,7 @@ export const balance = {
   since: (date: string) => `Since ${date}`,
   difference: 'Difference',
   outcomes: {
-    unchanged: 'The books were right',
+    unchanged: 'Nothing unexplained',
     fall: 'Counted as unexplained spending',
     rise: 'Taken off your spending',
     loan: 'Changes what you owe, never your spending',
@@ -26,15 +26,17 @@ export const balance = {
   earlierHint:
     'Know what this account held a month ago? Enter that too, and you’ll see your runway today.',
   earlierAction: 'Enter an earlier balance',
-  riseQuestion: 'That’s better than the books say. Is something missing?',
-  riseCauses: {
+  riseQuestion: 'Where did the extra come from?',
+  incomeQuestion: 'Is something missing?',
+  addIncome: 'Add income I haven’t logged',
+  incomeKinds: {
     none: {
       title: 'Nothing is missing',
       subtitle: 'A refund, or money from another account',
     },
     income: {
       title: 'Income I haven’t logged',
-      subtitle: 'Log it with this balance',
+      subtitle: 'Enter all of it, even if some is spent',
     },
     gain: {
       title: 'A gain in value',
@@ -42,7 +44,6 @@ export const balance = {
     },
   },
   missingIncome: 'What came in?',
-  missingIncomeHint: 'Enter all of it, even if some is already spent.',
   missingGain: 'What did it gain?',
   gainSource: 'Gain in value',
   incomeUntil: (date: string) => `Income from then until ${date}`,
@@ -54,14 +55,13 @@ export const balance = {
   checkIn: {
     title: 'Check-in',
     subtitle: 'Today’s balances',
-    introduction: 'Leave an account empty to skip it.',
-    balanceLabel: (name: string) => `${name} holds`,
-    owedLabel: (name: string) => `Owed on ${name}`,
+    holds: 'Holds now',
+    owes: 'Owed now',
+    fieldLabel: (label: string, name: string) => `${label}: ${name}`,
+    skip: 'Leave empty to skip',
     unchanged: 'Unchanged',
-    unchangedLabel: (name: string) => `${name} is unchanged`,
-    addIncome: 'Income',
-    addIncomeLabel: (name: string) => `Add income to ${name}`,
-    incomeLabel: (name: string) => `Income to ${name}, not yet logged`,
+    addIncome: 'Add income',
+    income: 'Income not logged yet',
     rise: 'Better than the books say. Is income or a gain missing?',
     nothingEntered:
       'Enter a balance, or tap Unchanged, for at least one account.',

@@ -27,8 +27,8 @@ export const onboarding = {
   shortcut: 'See my runway today',
   shortcutHint: 'If you know an earlier balance. Otherwise it takes two weeks.',
   earlierDate: 'Earlier date',
-  earlierDateTooLate: (dayCount: number) =>
-    `Choose a day at least ${dayCount} days ago.`,
+  earlierDateHint: 'At least 14 days ago for a runway today.',
+  earlierDateTooLate: 'Choose a day before today.',
   incomeSince: 'What came in since then?',
   cadences: {
     day: {title: 'Daily', subtitle: 'A few seconds each evening'},

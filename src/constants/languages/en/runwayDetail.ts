@@ -11,13 +11,11 @@ export const runwayDetail = {
   debtDueHint: 'Cards in full, and a month of each loan',
   unseen: 'Probably spent',
   unseenHint: (names: string[]) => `Since you last updated ${names.join(', ')}`,
-  elapsed: 'Time since',
-  elapsedHint: (duration: string, date: string) =>
-    `${duration} at your usual pace, since ${date}`,
+  elapsed: (date: string) => `Since ${date}`,
+  elapsedHint: (duration: string) => `${duration} at your usual pace`,
   burnTitle: 'What you spend a day',
   burnExplanation: (dayCount: number, date: string) =>
     `The average over the ${dayCount} days up to ${date}: expenses you logged, plus what your balances show you spent. Transfers and one-offs don’t count.`,
-  noUpdate: 'Waiting for a balance',
   netRise: 'Rose by more than its income',
   provisionalTitle: 'Why it’s provisional',
   provisionalHint: (date: string) =>
@@ -37,12 +35,12 @@ export const runwayDetail = {
   noAccounts: {
     title: 'No account counts yet',
     message:
-      'The runway needs an account that counts toward it and has a rate to your home currency. Tap one below to bring it in.',
+      'The runway needs an account that counts toward it and has a rate to your home currency.',
   },
   infinite: {
     title: 'Nothing is running down',
     message:
-      'Your balances show no spending lately. If that seems too good, some income is probably missing: without it, the spending it paid for can’t show.',
+      'Your balances show no spending lately. If that seems too good, some income is probably missing. Add it with the date it arrived.',
   },
   nothingLeft: {
     title: 'Nothing left to count',

@@ -1,0 +1,104 @@
+import {z} from 'zod';
+import type {Day} from '@domain/calendar/day';
+import {getAccount, type Account} from '@domain/ledger/account';
+import type {Entry} from '@domain/ledger/entry';
+import {createAmountField, hiddenAmountField} from './fields';
+import type {FormSchemaFactory} from './formSchema';
+
+export interface ArchiveFormValues {
+  accountId: string;
+  /** The date of the closing entry: on or after the account's last line. */
+  date: string;
+  /** Whether the remainder moved to, or was paid from, `otherAccountId`. */
+  isMoved: boolean;
+  otherAccountId: string;
+  /** Read only when the other account has another currency. */
+  otherAmount: string;
+  /** Read only for money that was spent. */
+  isOneOff: boolean;
+}
+
+export interface ArchiveRequest {
+  accountId: string;
+  /** Brings the account to zero. Null if it is at zero already. */
+  closingEntry: Entry | null;
+}
+
+const createWriteOff = (
+  {id: accountId, balance}: Account,
+  {date, isOneOff}: ArchiveFormValues,
+): Entry =>
+  isOneOff && balance > 0
+    ? {kind: 'expense', accountId, amount: balance, date, isOneOff}
+    : {kind: 'balance', accountId, balance: 0, date};
+
+const createSettlement = (
+  {id, balance, currency, loan}: Account,
+  other: Account,
+  otherAmount: number,
+  date: Day,
+): Entry => {
+  if (balance > 0) {
+    return {
+      kind: 'transfer',
+      accountId: id,
+      amount: balance,
+      targetAccountId: other.id,
+      targetAmount: otherAmount,
+      date,
+    };
+  }
+  const repayment = {
+    accountId: other.id,
+    amount: otherAmount,
+    targetAccountId: id,
+    targetAmount: -balance,
+    date,
+  };
+  return loan
+    ? {
+        ...repayment,
+        kind: 'payment',
+        isOneOff: true,
+        foreignMoney:
+          currency === other.currency ? null : {amount: -balance, currency},
+      }
+    : {...repayment, kind: 'transfer'};
+};
+
+export const createArchiveSchema: FormSchemaFactory<
+  ArchiveFormValues,
+  ArchiveRequest
+> = (values, context) => {
+  const account = getAccount(context.accounts, values.accountId);
+  const other = getAccount(context.accounts, values.otherAccountId);
+  const hasOtherAmount =
+    account.balance !== 0 &&
+    values.isMoved &&
+    other.currency !== account.currency;
+  return z
+    .object({
+      accountId: z.string(),
+      date: z.string(),
+      isMoved: z.boolean(),
+      otherAccountId: z.string(),
+      otherAmount: hasOtherAmount
+        ? createAmountField(other.currency, context)
+        : hiddenAmountField,
+      isOneOff: z.boolean(),
+    })
+    .transform(({accountId, date, isMoved, otherAmount}) => {
+      if (account.balance === 0) {
+        return {accountId, closingEntry: null};
+      }
+      const closingEntry = isMoved
+        ? createSettlement(
+            account,
+            other,
+            otherAmount ?? Math.abs(account.balance),
+            date,
+          )
+        : createWriteOff(account, values);
+      return {accountId, closingEntry};
+    });
+};
