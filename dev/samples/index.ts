@@ -1,3 +1,4 @@
+import {ACCOUNT_SAMPLES} from './accountSamples';
 import {DEBT_SAMPLES} from './debtSamples';
 import {ENTRY_SAMPLES} from './entrySamples';
 import {HISTORY_SAMPLES} from './historySamples';
@@ -12,6 +13,7 @@ export const SAMPLES: Sample[] = [
   // In the order that the panel lists them.
   LIFE_SAMPLE,
   ...RUNWAY_SAMPLES,
+  ...ACCOUNT_SAMPLES,
   ...ENTRY_SAMPLES,
   ...HISTORY_SAMPLES,
   ...RECEIPT_SAMPLES,

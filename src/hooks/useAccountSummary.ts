@@ -4,8 +4,6 @@ import {getStaleDay, isActive, type Account} from '@domain/ledger/account';
 import type {Money} from '@domain/money/money';
 import {useAppStore} from './useAppStore';
 
-const text = strings.accounts;
-
 /** `homeMoney` stays in the account's currency when there is no rate. */
 export const useAccountSummary = (account: Account) => {
   const {converter, homeCurrency, staleDays, today} = useAppStore(state => ({
@@ -22,8 +20,8 @@ export const useAccountSummary = (account: Account) => {
         ? money
         : {amount: homeAmount, currency: homeCurrency},
     isStale: isActive(account) && getStaleDay(account, staleDays) <= today,
-    statusText: isActive(account)
-      ? text.lastUpdate(countDaysBetween(account.lastStatementDay, today))
-      : text.archivedBadge,
+    updateAgeText: strings.accounts.updateAge(
+      countDaysBetween(account.lastStatementDay, today),
+    ),
   };
 };

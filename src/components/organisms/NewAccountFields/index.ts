@@ -1,0 +1,1 @@
+export {NewAccountFields} from './NewAccountFields';

@@ -1,0 +1,68 @@
+import {View} from 'react-native';
+import {AppText} from '@components/atoms/AppText';
+import {Panel} from '@components/atoms/Panel';
+import {strings} from '@constants/languages';
+import {SPACING} from '@constants/theme/metrics';
+import {
+  getRemainingAmount,
+  getRemainingDays,
+  type Countdown,
+} from '@domain/runway/countdown';
+import {createStylesHook} from '@hooks/useColors';
+import {useLens} from '@hooks/useLens';
+import {formatRunwayDays} from '@utils/formatDays';
+
+interface RunwayEquationProps {
+  countdown: Countdown;
+  now: number;
+}
+
+const text = strings.runwayDetail;
+
+export const RunwayEquation = ({countdown, now}: RunwayEquationProps) => {
+  const styles = useStyles();
+  const {decimalMark, formatAmount, toHomeMoney} = useLens();
+  const renderOperand = (label: string, valueText: string) => (
+    <View style={styles.line}>
+      <AppText color="onBrandMuted">{label}</AppText>
+      <AppText variant="figure" color="onBrand" isTabular>
+        {valueText}
+      </AppText>
+    </View>
+  );
+  return (
+    <Panel tone="brand" accessible testID="runway-equation" style={styles.card}>
+      {renderOperand(
+        text.moneyLeft,
+        formatAmount(toHomeMoney(getRemainingAmount(countdown, now))),
+      )}
+      {renderOperand(
+        text.burn,
+        `÷ ${formatAmount(toHomeMoney(Math.max(0, countdown.burnPerDay)))}`,
+      )}
+      <View style={[styles.line, styles.resultLine]}>
+        <AppText color="onBrandMuted">{text.result}</AppText>
+        <AppText variant="display" color="accent">
+          {formatRunwayDays(getRemainingDays(countdown, now), decimalMark)}
+        </AppText>
+      </View>
+    </Panel>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  card: {gap: SPACING.sm, padding: SPACING.xl},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  resultLine: {
+    marginTop: SPACING.xs,
+    paddingTop: SPACING.md,
+    borderTopWidth: 2,
+    borderTopColor: colors.brandHighlight,
+  },
+}));
