@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Day, Month} from '@domain/calendar/day';
 import type {AccountKind} from '@domain/ledger/account';
 import type {CategoryType} from '@domain/ledger/category';
+import type {Period} from '@domain/prices/period';
 
 export type AccountsTabParams = {
   Accounts: undefined;
@@ -92,7 +93,13 @@ export type RootStackParams = {
   WarrantyEditor: {receiptId: string};
 
   // Prices
-  ProductDetail: {productId: number};
+  ManualPriceEditor: {productId: number};
+  MergeProduct: {productId: number};
+  NewProduct: {name: string};
+  ProductDetail: {productId: number; period?: Period};
+  ProductEditor: {productId: number};
+  ShopDetail: {shopId: string; shopName: string};
+  TrackProduct: undefined;
 
   // Settings
   About: undefined;

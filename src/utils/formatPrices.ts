@@ -2,7 +2,7 @@ import type {ColorName} from '@constants/colors/colors';
 import {strings} from '@constants/languages';
 import {formatNumber} from '@domain/money/formatMoney';
 import type {DecimalMark} from '@domain/money/parseAmount';
-import {MIN_PRICE_DIFFERENCE} from '@domain/prices/priceMark';
+import {getPriceLevel} from '@domain/prices/priceMark';
 import type {Unit} from '@domain/receipts/resolvedReceipt';
 
 const text = strings.prices;
@@ -55,19 +55,19 @@ export const formatChange = (
 
 /** "9% dearer", "6% cheaper" or "same price". */
 export const formatDifference = (change: number): string => {
-  if (Math.abs(change) < MIN_PRICE_DIFFERENCE) {
-    return text.samePrice;
-  }
+  const level = getPriceLevel(change);
   const percent = formatBoundedPercent(Math.abs(change), percentage =>
     String(Math.round(percentage)),
   );
-  return change > 0 ? text.dearer(percent) : text.cheaper(percent);
+  return level === 'same' ? text.samePrice : text[level](percent);
 };
 
 /** A rising price is bad news, so it takes the negative colour. */
-export const getChangeColor = (change: number): ColorName => {
-  if (Math.abs(change) < MIN_PRICE_DIFFERENCE) {
-    return 'textMuted';
-  }
-  return change > 0 ? 'negative' : 'positive';
-};
+const LEVEL_COLORS = {
+  cheaper: 'positive',
+  dearer: 'negative',
+  same: 'textMuted',
+} as const;
+
+export const getChangeColor = (change: number): ColorName =>
+  LEVEL_COLORS[getPriceLevel(change)];

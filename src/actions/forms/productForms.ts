@@ -26,7 +26,7 @@ export interface ProductFormValues {
   categoryId: string | null;
 }
 
-export type ProductChanges = Pick<Product, 'name' | 'categoryId'> & {
+export type ProductEdit = Pick<Product, 'name' | 'categoryId'> & {
   measure: Pick<Product, 'unit' | 'packSize'> | null;
 };
 
@@ -53,7 +53,7 @@ const createSizeField = (sizeUnit: SizeUnit, {decimalMark}: FormContext) =>
 
 export const createProductSchema: FormSchemaFactory<
   ProductFormValues,
-  ProductChanges
+  ProductEdit
 > = ({sizeUnit}, context) =>
   z
     .object({

@@ -4,7 +4,7 @@ import {buildUpdate} from '@db/sql';
 import {normalizeText} from '@domain/text/normalizeText';
 import {ValidationError} from '@domain/ValidationError';
 import {commitWrite} from '../commitWrite';
-import type {ProductChanges} from '../forms/productForms';
+import type {ProductEdit} from '../forms/productForms';
 import type {Runtime} from '../runtime';
 import {requireProductGroup} from './requireProductGroup';
 
@@ -12,7 +12,7 @@ import {requireProductGroup} from './requireProductGroup';
 export const editProduct = (
   runtime: Runtime,
   productId: number,
-  {name, categoryId, measure}: ProductChanges,
+  {name, categoryId, measure}: ProductEdit,
 ): Promise<void> =>
   commitWrite(runtime, async () => {
     const {database} = runtime;

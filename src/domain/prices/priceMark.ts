@@ -1,6 +1,16 @@
 /** A smaller relative difference would be shown as 0%. */
 export const MIN_PRICE_DIFFERENCE = 0.005;
 
+export const PRICE_LEVELS = ['cheaper', 'dearer', 'same'] as const;
+export type PriceLevel = (typeof PRICE_LEVELS)[number];
+
+export const getPriceLevel = (difference: number): PriceLevel => {
+  if (Math.abs(difference) < MIN_PRICE_DIFFERENCE) {
+    return 'same';
+  }
+  return difference < 0 ? 'cheaper' : 'dearer';
+};
+
 /** A product's purchases before the receipt in question. */
 export interface EarlierPrices {
   lastPrice: number;
@@ -21,7 +31,7 @@ export const getPriceMark = (
     return {kind: 'first'};
   }
   const change = price / earlier.lastPrice - 1;
-  if (Math.abs(change) < MIN_PRICE_DIFFERENCE) {
+  if (getPriceLevel(change) === 'same') {
     return {kind: 'same'};
   }
   const isLowest =

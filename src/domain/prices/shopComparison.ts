@@ -1,7 +1,7 @@
 import {countDaysBetween, type Day} from '../calendar/day';
 import {sumBy} from '../collections';
 import {getMedian} from './median';
-import {MIN_PRICE_DIFFERENCE} from './priceMark';
+import {getPriceLevel} from './priceMark';
 
 /** One product's purchases in one shop. */
 export interface ShopPurchases {
@@ -71,10 +71,11 @@ export const addProductToMarket = (
     totals.periodCost += quantity * latestPrice;
     if (crossShopMedian !== null) {
       const difference = medianPrice / crossShopMedian - 1;
+      const level = getPriceLevel(difference);
       totals.comparedCount += 1;
       totals.differenceSum += difference;
-      totals.cheaperCount += difference <= -MIN_PRICE_DIFFERENCE ? 1 : 0;
-      totals.dearerCount += difference >= MIN_PRICE_DIFFERENCE ? 1 : 0;
+      totals.cheaperCount += level === 'cheaper' ? 1 : 0;
+      totals.dearerCount += level === 'dearer' ? 1 : 0;
     }
   }
 };

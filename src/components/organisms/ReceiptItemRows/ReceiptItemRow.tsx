@@ -1,6 +1,7 @@
 import {AppText} from '@components/atoms/AppText';
 import {Amount} from '@components/molecules/Amount';
 import {ListRow} from '@components/molecules/ListRow';
+import {PriceDifference} from '@components/molecules/PriceDifference';
 import {strings} from '@constants/languages';
 import type {LinePrice} from '@db/queries/prices/linePrices';
 import {formatMoney} from '@domain/money/formatMoney';
@@ -9,12 +10,7 @@ import {toMoney} from '@domain/prices/toMoney';
 import type {ResolvedItem} from '@domain/receipts/resolvedReceipt';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useShelfPrice} from '@hooks/useShelfPrice';
-import {
-  formatDifference,
-  formatQuantity,
-  formatWithoutTrailingZeros,
-  getChangeColor,
-} from '@utils/formatPrices';
+import {formatQuantity, formatWithoutTrailingZeros} from '@utils/formatPrices';
 
 interface ReceiptItemRowProps {
   item: ResolvedItem;
@@ -25,9 +21,7 @@ interface ReceiptItemRowProps {
 
 const PriceMarkText = ({mark}: {mark: PriceMark}) =>
   mark.kind === 'changed' ? (
-    <AppText variant="caption" color={getChangeColor(mark.change)}>
-      {formatDifference(mark.change)}
-    </AppText>
+    <PriceDifference change={mark.change} />
   ) : (
     <AppText
       variant="caption"

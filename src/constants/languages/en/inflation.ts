@@ -4,7 +4,6 @@ export const inflation = {
   personal: 'Your inflation',
   coverage: (productCount: number, percentage: number) =>
     `From ${formatCount(productCount, 'product')}: ${percentage < 1 ? 'under 1' : Math.round(percentage)}% of what you spent on the past year’s receipts.`,
-  earlyBadge: 'Early',
   earlyReason: 'It settles once your prices span six months.',
   needsRepeatTitle: 'Buy something twice',
   needsRepeat:
@@ -14,7 +13,7 @@ export const inflation = {
   addRate: 'Add a rate',
   rising: 'Pushing it up',
   falling: 'Holding it down',
-  contribution: (points: string) => `${points} points of your inflation`,
+  contribution: (points: string) => `${points} points of the total`,
   tracked: 'Tracked products',
   trackedFigure: 'On what you track',
   trackedCoverage: (trendCount: number, productCount: number) =>
@@ -22,10 +21,11 @@ export const inflation = {
   noTrackedTitle: 'Watch what matters to you',
   noTracked:
     'Pick a few products for a figure of their own. Scans keep their prices fresh, and you can type in the rest.',
-  add: 'Add',
+  trackByHand: 'Track prices by hand',
+  stopTracking: (name: string) => `Stop tracking ${name}`,
   trackProduct: 'Track a product',
   noPrice: 'No price yet',
-  needsPrice: 'needs a second price from the same shop',
+  needsPrice: 'Needs a second price from one shop',
   addPriceFor: (name: string) => `Add a price for ${name}`,
   trackTitle: 'Track',
   trackSubtitle: 'Pick a product',

@@ -48,6 +48,5 @@ export const prices = {
   earlyEstimate: (percent: string) => `Early estimate: ${percent} a year`,
   tooEarly: 'Too early for a yearly figure',
   scanReceipt: 'Scan a receipt',
-  showAll: (count: number) => `Show all ${count}`,
   showMore: 'Show more',
 };

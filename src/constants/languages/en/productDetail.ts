@@ -67,6 +67,7 @@ export const productDetail = {
     perPack: (size: string) => `per ${size} pack`,
     packPrice: 'Price of one pack',
     shop: 'Shop (optional)',
+    knownShops: 'Shops with a price already',
     shopHint: 'A trend compares prices from the same shop, or those with none.',
     save: 'Save price',
     saved: 'Price saved',

@@ -25,12 +25,14 @@ export const products = {
   noMatch: 'Tills shorten names, so try the first few letters of one word.',
   emptyPeriodTitle: 'Nothing in this period',
   emptyPeriod: 'Your scanned receipts are older than that.',
+  searchForMore: 'Search to find the others.',
   showAllTime: 'Look at all time',
   due: {
     title: 'Due soon',
+    overdue: 'Due now',
     showFewer: 'Show fewer',
     inDays: (dayCount: number) => `In ${formatCount(dayCount, 'day')}`,
-    cheapestAt: (shop: string) => `Cheapest at ${shop}`,
+    cheapestAt: (shop: string) => `cheapest at ${shop}`,
   },
   match: {
     title: 'Same product?',
@@ -44,9 +46,7 @@ export const products = {
   merge: {
     title: 'Same product as…',
     explanation: (perUnit: string, currency: string) =>
-      `Pick the product that it joins; later scans follow. Listed are those priced ${perUnit} in ${currency}.`,
-    missingHint: 'Not listed? One of the two may lack its pack size.',
-    editPackSize: 'Check the pack size',
+      `Pick the product that it joins; later scans follow. Listed are those priced ${perUnit} in ${currency}, so if one is missing, check both pack sizes.`,
     merged: (name: string) => `Merged into ${name}`,
     mergedDetail: (purchaseCount: number, shopCount: number) =>
       `Now ${formatCount(purchaseCount, 'purchase')} in ${formatCount(shopCount, 'shop')}`,

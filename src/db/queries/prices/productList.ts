@@ -41,6 +41,14 @@ const ORDER_TERMS: Record<ProductSort, string> = {
   name: 'normalizedName',
 };
 
+export const queryHasAnyPurchase = async (
+  database: Database,
+): Promise<boolean> =>
+  (await queryValue(
+    database,
+    'SELECT 1 AS value FROM price_points WHERE spent > 0 LIMIT 1',
+  )) !== null;
+
 export const queryProductList = async (
   database: Database,
   {startDay, searchText, sort, rowLimit}: ProductListRequest,
@@ -68,10 +76,7 @@ export const queryProductList = async (
        GROUP BY currency, unit ORDER BY unit, productCount DESC`,
       [startDay, ...search.params],
     ),
-    queryValue(
-      database,
-      'SELECT 1 AS value FROM price_points WHERE spent > 0 LIMIT 1',
-    ),
+    queryHasAnyPurchase(database),
   ]);
-  return {products, totals, hasAnyPurchase: hasAnyPurchase !== null};
+  return {products, totals, hasAnyPurchase};
 };

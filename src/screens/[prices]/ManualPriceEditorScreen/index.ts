@@ -1,0 +1,1 @@
+export {ManualPriceEditorScreen} from './ManualPriceEditorScreen';

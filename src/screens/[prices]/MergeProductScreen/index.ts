@@ -1,0 +1,1 @@
+export {MergeProductScreen} from './MergeProductScreen';

@@ -1,0 +1,1 @@
+export {ProductEditorScreen} from './ProductEditorScreen';

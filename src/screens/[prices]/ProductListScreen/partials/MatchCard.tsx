@@ -1,0 +1,86 @@
+import {StyleSheet, View} from 'react-native';
+import {Divider} from 'react-native-paper';
+import {AppText} from '@components/atoms/AppText';
+import {Badge} from '@components/atoms/Badge';
+import {Button} from '@components/atoms/Button';
+import {Panel} from '@components/atoms/Panel';
+import {ListRow} from '@components/molecules/ListRow';
+import {strings} from '@constants/languages';
+import {MIN_TOUCH_SIZE, SPACING} from '@constants/theme/metrics';
+import {
+  queryLikelyMatch,
+  type ProductOffer,
+} from '@db/queries/prices/productSuggestions';
+import {useLiveQuery} from '@hooks/useLiveQuery';
+import {UnitPrice} from '../../partials/UnitPrice';
+import {useProductActions} from '../../useProductActions';
+
+const text = strings.products.match;
+
+const OfferRow = ({product, cheapestShop}: ProductOffer) => (
+  <ListRow
+    title={product.name}
+    subtitle={cheapestShop?.shopName}
+    trailing={
+      cheapestShop && (
+        <UnitPrice pricePerUnit={cheapestShop.latestPrice} product={product} />
+      )
+    }
+  />
+);
+
+/** Asks about one likely pair at a time. */
+export const MatchCard = () => {
+  const match = useLiveQuery(queryLikelyMatch).data;
+  const {mergeInto, dismissMatch} = useProductActions();
+  if (!match) {
+    return null;
+  }
+  const {source, target, matchId, matchCount} = match;
+  return (
+    <Panel testID="likely-match">
+      <View style={styles.titleLine}>
+        <AppText role="heading" variant="heading">
+          {text.title}
+        </AppText>
+        {matchCount > 1 && <Badge label={text.remaining(matchCount)} />}
+      </View>
+      <AppText variant="caption" color="textMuted">
+        {text.reason}
+      </AppText>
+      <OfferRow {...target} />
+      <Divider bold />
+      <OfferRow {...source} />
+      <View style={styles.buttons}>
+        <Button
+          label={text.dismiss}
+          variant="secondary"
+          style={styles.button}
+          onPress={() => dismissMatch(matchId)}
+        />
+        <Button
+          label={text.merge}
+          variant="accent"
+          style={styles.button}
+          onPress={() => mergeInto(source.product, target.product)}
+        />
+      </View>
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  button: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},
+});

@@ -1,0 +1,72 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@components/atoms/AppText';
+import {Panel} from '@components/atoms/Panel';
+import {Amount} from '@components/molecules/Amount';
+import {strings} from '@constants/languages';
+import {SPACING} from '@constants/theme/metrics';
+import type {UnitTotals} from '@db/queries/prices/productList';
+import {groupBy, sumBy} from '@domain/collections';
+import type {Period} from '@domain/prices/period';
+import {toMoney} from '@domain/prices/toMoney';
+import {useLens} from '@hooks/useLens';
+import {formatQuantity} from '@utils/formatPrices';
+
+const text = strings.products;
+
+interface TotalsCardProps {
+  totals: UnitTotals[];
+  period: Period;
+  /** Leaves the quantities out, so that search results fit above the keyboard. */
+  isCompact: boolean;
+}
+
+const UnitLine = ({quantity, spent, unit, currency}: UnitTotals) => {
+  const {formatAmount, decimalMark} = useLens();
+  return (
+    <View style={styles.line}>
+      <AppText variant="strong" color="onBrand">
+        {formatQuantity(quantity, unit, decimalMark)}
+      </AppText>
+      <AppText color="onBrandMuted" isTabular>
+        {`${formatAmount(toMoney(spent / quantity, currency))} ${strings.prices.perUnit[unit]}`}
+      </AppText>
+    </View>
+  );
+};
+
+/** One total for each currency, because prices compare only within one. */
+export const TotalsCard = ({totals, period, isCompact}: TotalsCardProps) => (
+  <Panel tone="brand" testID="product-totals" style={styles.card}>
+    <AppText variant="caption" color="onBrandMuted">
+      {text.spentOn(
+        sumBy(totals, row => row.productCount),
+        text.inPeriod[period],
+      )}
+    </AppText>
+    {[...groupBy(totals, row => row.currency)].map(([currency, rows]) => (
+      <View key={currency} style={styles.card}>
+        <Amount
+          money={toMoney(
+            sumBy(rows, row => row.spent),
+            currency,
+          )}
+          layout={isCompact ? 'inline' : 'block'}
+          variant={isCompact ? 'heading' : 'display'}
+          color="accent"
+          worthColor="onBrandMuted"
+        />
+        {!isCompact && rows.map(row => <UnitLine key={row.unit} {...row} />)}
+      </View>
+    ))}
+  </Panel>
+);
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.xs},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+});

@@ -1,0 +1,37 @@
+import {faBasketShopping} from '@fortawesome/free-solid-svg-icons/faBasketShopping';
+import {Amount} from '@components/molecules/Amount';
+import {ListRow} from '@components/molecules/ListRow';
+import {RowGroup} from '@components/molecules/RowGroup';
+import {SectionTitle} from '@components/molecules/SectionTitle';
+import {strings} from '@constants/languages';
+import type {ComparedShop} from '@db/queries/prices/shopComparison';
+import {toMoney} from '@domain/prices/toMoney';
+import {Hint} from '../../partials/Hint';
+
+const text = strings.shops;
+
+interface BasketCostsProps {
+  title: string;
+  shops: ComparedShop[];
+}
+
+/** Keeps the order of the index, because a basket with gaps only looks cheaper. */
+export const BasketCosts = ({title, shops}: BasketCostsProps) => (
+  <>
+    <SectionTitle title={title} />
+    <RowGroup>
+      {shops.map(shop => (
+        <ListRow
+          key={shop.id}
+          testID="shop-basket"
+          icon={faBasketShopping}
+          tint="orange"
+          title={shop.name}
+          subtitle={text.basketCoverage(shop.pricedCount, shop.productCount)}
+          trailing={<Amount money={toMoney(shop.basketCost, shop.currency)} />}
+        />
+      ))}
+    </RowGroup>
+    <Hint>{text.basketHint}</Hint>
+  </>
+);

@@ -1,0 +1,1 @@
+export {TrackProductScreen} from './TrackProductScreen';
