@@ -40,7 +40,7 @@ export const queryFlowSetup = async (
 };
 
 export const getReceiptValues = (
-  receipt: Receipt,
+  receipt: Pick<Receipt, 'id' | 'shopName' | 'date' | 'total' | 'currency'>,
   account: Account,
   {decimalMark, today}: FormContext,
 ): Partial<FlowFormValues> => {

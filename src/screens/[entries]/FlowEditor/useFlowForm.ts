@@ -4,6 +4,7 @@ import {getFormContext} from '@actions/forms/formSchema';
 import {getAccount} from '@domain/ledger/account';
 import type {FlowEntry} from '@domain/ledger/entry';
 import {listFlowAccounts} from '@domain/ledger/flowAccounts';
+import type {ListedReceipt} from '@domain/receipts/receiptList';
 import {useAppStore} from '@hooks/useAppStore';
 import {useChangePreview} from '@hooks/useChangePreview';
 import {useConvertedAmountText} from '@hooks/useConvertedAmountText';
@@ -14,7 +15,7 @@ import {
   useSchemaForm,
   type SchemaForm,
 } from '@hooks/useSchemaForm';
-import {getInitialValues, type FlowSetup} from './flowSetup';
+import {getInitialValues, getReceiptValues, type FlowSetup} from './flowSetup';
 
 export type FlowSchemaForm = SchemaForm<FlowFormValues, FlowEntry>;
 
@@ -52,6 +53,24 @@ export const useFlowForm = (setup: FlowSetup) => {
     original?.id,
   );
 
+  /** Once an amount is typed, the receipt fills in only a missing shop. */
+  const fillFromReceipt = (selectedReceipt: ListedReceipt | null) => {
+    if (!selectedReceipt) {
+      return;
+    }
+    const values = form.getValues();
+    const source = values.source || (selectedReceipt.shopName ?? '');
+    if (values.amount.trim() === '') {
+      const context = getFormContext(runtime);
+      markCurrencyEdited();
+      form.reset(
+        {...values, ...getReceiptValues(selectedReceipt, account, context)},
+        {keepDefaultValues: true},
+      );
+    }
+    form.setValue('source', source, {shouldDirty: true});
+  };
+
   return {
     form,
     kind,
@@ -64,5 +83,6 @@ export const useFlowForm = (setup: FlowSetup) => {
     runway: preview.error ? undefined : (preview.data?.runway ?? currentRunway),
     markCurrencyEdited,
     markAccountAmountEdited,
+    fillFromReceipt,
   };
 };

@@ -12,24 +12,22 @@ export const ExpenseOptions = memo(
   ({control}: Pick<FlowSchemaForm, 'control'>) => {
     const {field: kindField} = useController({control, name: 'kind'});
     return (
-      <>
-        <RowGroup>
-          <SwitchField
-            control={control}
-            name="isOneOff"
-            title={common.fields.isOneOff}
-            subtitle={common.fields.isOneOffHint}
-          />
-          <SwitchRow
-            title={text.isRefund}
-            subtitle={text.isRefundHint}
-            value={kindField.value === 'refund'}
-            onChange={isRefund =>
-              kindField.onChange(isRefund ? 'refund' : 'expense')
-            }
-          />
-        </RowGroup>
-      </>
+      <RowGroup>
+        <SwitchField
+          control={control}
+          name="isOneOff"
+          title={common.fields.isOneOff}
+          subtitle={common.fields.isOneOffHint}
+        />
+        <SwitchRow
+          title={text.isRefund}
+          subtitle={text.isRefundHint}
+          value={kindField.value === 'refund'}
+          onChange={isRefund =>
+            kindField.onChange(isRefund ? 'refund' : 'expense')
+          }
+        />
+      </RowGroup>
     );
   },
 );

@@ -4,6 +4,7 @@ import {TextField} from '@components/molecules/TextField';
 import {AccountField} from '@components/organisms/AccountField';
 import {InBalanceField} from '@components/organisms/InBalanceField';
 import {MoneyField} from '@components/organisms/MoneyField';
+import {ReceiptField} from '@components/organisms/ReceiptField';
 import {RunwayPreview} from '@components/organisms/RunwayPreview';
 import {FormPage} from '@components/templates/FormPage';
 import {strings} from '@constants/languages';
@@ -11,9 +12,9 @@ import type {Account} from '@domain/ledger/account';
 import {getPlannedBalance} from '@domain/ledger/planning/getPlannedBalance';
 import type {LedgerPlan} from '@domain/ledger/planning/planChanges';
 import {useLens} from '@hooks/useLens';
-import {useSaveEntry} from '@hooks/useSaveEntry';
 import type {FlowSetup} from '../flowSetup';
 import {useFlowForm} from '../useFlowForm';
+import {useSaveFlow} from '../useSaveFlow';
 import {ExpenseOptions} from './ExpenseOptions';
 import {SourceField} from './SourceField';
 import {SuggestedCategoryField} from './SuggestedCategoryField';
@@ -48,10 +49,11 @@ export const FlowForm = (setup: FlowSetup) => {
     runway,
     markCurrencyEdited,
     markAccountAmountEdited,
+    fillFromReceipt,
   } = useFlowForm(setup);
   const {control, setValue} = form;
   const text = flows.kinds[kind];
-  const saveEntry = useSaveEntry(text.saved, original?.id);
+  const saveFlow = useSaveFlow(text.saved, original?.id);
   const balanceHint = useBalanceHint(account, plan);
   return (
     <FormPage
@@ -59,7 +61,7 @@ export const FlowForm = (setup: FlowSetup) => {
       subtitle={original ? text.title : text.subtitle}
       form={form}
       submitLabel={original ? common.saveCorrection : text.save}
-      onSubmit={saveEntry}>
+      onSubmit={saveFlow}>
       <MoneyField
         control={control}
         name="amount"
@@ -108,6 +110,13 @@ export const FlowForm = (setup: FlowSetup) => {
         label={common.fields.note}
         placeholder={flows.notePlaceholder}
       />
+      {type === 'expense' && (
+        <ReceiptField
+          control={control}
+          name="receiptId"
+          onSelect={fillFromReceipt}
+        />
+      )}
       <SuggestedCategoryField
         form={form}
         type={type}
