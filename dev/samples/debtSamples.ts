@@ -31,15 +31,12 @@ export const DEBT_SAMPLES: Sample[] = [
   },
   {
     id: 'debt-warnings',
-    label: 'Loans that need attention',
+    label: 'An endless loan and a repaid one',
     createScenario: now => {
       const at = getTimeDaysAgo(now, 0);
       return {
         steps: [
           ...createOneMonthSteps(now),
-          {at, do: 'account', name: 'Old bank', balance: '0'},
-          createLoanStep(at, 'Old bank'),
-          {at, do: 'archive', account: 'Old bank'},
           {
             ...createLoanStep(at, 'Bank'),
             name: 'Interest-only mortgage on the flat in Shkodër',

@@ -39,9 +39,6 @@ export const debts = {
   cardOwed: 'All due within 30 days',
   cardClear: 'Nothing owed',
   cardInCredit: 'In credit',
-  payerArchived: (name: string) =>
-    `${name}, which paid this loan, is archived.`,
-  choosePayer: 'Choose another account',
   recordPayment: 'Record a payment',
   repay: 'Repay card',
   archive: 'Archive loan',

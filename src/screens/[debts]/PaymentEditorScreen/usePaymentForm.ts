@@ -83,7 +83,6 @@ export const usePaymentForm = ({loanId, original}: PaymentFormOptions) => {
     loanAccount,
     payingAccount,
     payingAccounts: listFlowAccounts(accounts, accountId),
-    linkedAccount: getAccount(accounts, loan.payingAccountId),
     date,
     entry,
     preview: useChangePreview([entry], original?.id).data,

@@ -1,7 +1,6 @@
 import {formatApr} from '@actions/forms/loanForm';
-import {Notice} from '@components/molecules/Notice';
 import {strings} from '@constants/languages';
-import {getAccount, isActive, type LoanAccount} from '@domain/ledger/account';
+import {getAccount, type LoanAccount} from '@domain/ledger/account';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
 import {useRuntime} from '@hooks/useRuntime';
@@ -42,16 +41,6 @@ export const LoanPanel = ({account}: {account: LoanAccount}) => {
         onPress: () => navigation.navigate('PaymentEditor', {loanId: id}),
       }}>
       <LoanFigures account={account} />
-      {!isActive(payingAccount) && (
-        <Notice
-          tone="warning"
-          message={text.payerArchived(payingAccount.name)}
-          action={{
-            label: text.choosePayer,
-            onPress: () => navigation.navigate('LoanEditor', {accountId: id}),
-          }}
-        />
-      )}
     </DebtPanel>
   );
 };

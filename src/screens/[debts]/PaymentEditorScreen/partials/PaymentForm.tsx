@@ -6,7 +6,6 @@ import {AccountField} from '@components/organisms/AccountField';
 import {InBalanceField} from '@components/organisms/InBalanceField';
 import {FormPage} from '@components/templates/FormPage';
 import {strings} from '@constants/languages';
-import {isActive} from '@domain/ledger/account';
 import {useSaveEntry} from '@hooks/useSaveEntry';
 import {usePaymentForm, type PaymentFormOptions} from '../usePaymentForm';
 import {PaymentResult} from './PaymentResult';
@@ -21,7 +20,6 @@ export const PaymentForm = (options: PaymentFormOptions) => {
     loanAccount,
     payingAccount,
     payingAccounts,
-    linkedAccount,
     date,
     entry,
     preview,
@@ -56,11 +54,6 @@ export const PaymentForm = (options: PaymentFormOptions) => {
         control={control}
         name="accountId"
         label={debts.editor.payingAccount}
-        hint={
-          isActive(linkedAccount)
-            ? undefined
-            : debts.payerArchived(linkedAccount.name)
-        }
         accounts={payingAccounts}
       />
       {currency !== payingAccount.currency && (
