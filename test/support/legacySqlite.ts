@@ -36,16 +36,24 @@ const executeStatement = (engine, {sql, params}) => {
   return {rows: readRows(engine, sql, params.map(toTextParameter))};
 };
 
-// As on Android, the statements after a failed one still execute.
-const executeBatch = (engine, statements) =>
-  statements.map(statement => {
+// As in the patched module, the statements after a failed one fail unexecuted.
+const executeBatch = (engine, statements) => {
+  let failure;
+  return statements.map(statement => {
     try {
-      return {type: 'success', result: executeStatement(engine, statement)};
+      return (
+        failure ?? {
+          type: 'success',
+          result: executeStatement(engine, statement),
+        }
+      );
     } catch (error) {
       const message = `${error.message ?? error}, in: ${statement.sql}`;
-      return {type: 'error', result: {message}};
+      failure = {type: 'error', result: {message}};
+      return failure;
     }
   });
+};
 
 // The native bridge delivers `undefined` array elements as null.
 const serializeForBridge = value => JSON.parse(JSON.stringify(value));
