@@ -39,13 +39,11 @@ const listStoredFiles = async ({database, services}: Runtime) => {
 const createHeader = async (
   {database, services, store}: Runtime,
   tables: TableSchema[],
-  fileCount: number,
 ): Promise<BackupHeader> => ({
   format: FORMAT_NAME,
   formatVersion: FORMAT_VERSION,
   schemaVersion: SCHEMA_VERSION,
   createdAt: services.getNow(),
-  fileCount,
   settings: store.getState().settings,
   pathProgress: store.getState().pathProgress,
   tables: await Promise.all(
@@ -70,7 +68,7 @@ const writeBackup = async (
     throw new BackupError('tooMuchData');
   }
   const tables = await queryBackupTables(database);
-  const header = await createHeader(runtime, tables, storedFiles.length);
+  const header = await createHeader(runtime, tables);
 
   const totalWeight =
     sumBy(header.tables, table => table.rowCount) * ROW_WEIGHT + fileBytes;

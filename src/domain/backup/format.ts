@@ -32,7 +32,6 @@ const headerSchema = versionSchema.extend({
   createdAt: z.number().nonnegative().max(Date.parse(MAX_DAY)),
   /** A table follows the tables that it references. */
   tables: z.array(tableSchema).max(200),
-  fileCount: z.int().nonnegative(),
   settings: z.looseObject({}),
   pathProgress: z.looseObject({}),
 });
