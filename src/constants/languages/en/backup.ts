@@ -25,7 +25,7 @@ export const backup = {
     },
   },
   privacyHint:
-    'The file has no password, so keep it somewhere private, away from this phone.',
+    'The file has no password. Keep it somewhere private, off this phone.',
   create: 'Back up now',
   creating: 'Making your backup',
   created: 'Backup made',

@@ -1,20 +1,20 @@
 export const dataExport = {
   title: 'Export',
-  subtitle: 'Your data, to take away',
+  subtitle: 'Yours to keep',
   spreadsheetSection: 'For a spreadsheet',
   journalSection: 'For plain-text accounting',
   formats: {
     ledger: {
       title: 'History',
-      subtitle: 'Every entry, with its category and the balance after it',
+      subtitle: 'Every entry and running balance',
     },
     receipts: {
       title: 'Receipts',
-      subtitle: 'Shop, date, total and warranty of each one',
+      subtitle: 'Shop, date, total and warranty',
     },
     prices: {
       title: 'Prices',
-      subtitle: 'What each product cost, where and when',
+      subtitle: 'Each product, by shop and date',
     },
     journal: {
       title: 'hledger journal',

@@ -32,12 +32,12 @@ export const settings = {
   homeCurrency: 'Home currency',
   homeCurrencyChanged: (code: string) => `Totals are now in ${code}`,
   rates: 'Exchange rates',
-  ratesHint: 'See the latest, or type your own',
+  ratesHint: 'See them or type one',
   cadence: 'Check-in rhythm',
   cadenceHint:
     'Your streak is recounted from your history, so you can always switch back.',
   reminders: 'Reminders',
-  remindersHint: 'For your streak, warranties and old balances',
+  remindersHint: 'Streak, warranty, balances',
   notificationsDenied:
     'Notifications are off for Daysworth, so reminders appear only inside the app.',
   openSystemSettings: 'Open phone settings',
@@ -69,7 +69,7 @@ export const settings = {
     subtitle: 'Only if you choose',
     label: 'Anonymous usage data',
     share: 'Share anonymous counts',
-    shareHint: 'Helps us see which features matter',
+    shareHint: 'Shows us what gets used',
     explanation:
       'At most once a day, Daysworth sends the counts below to its own server. Never an amount, a name, a note, a receipt or anything that identifies you or this phone. Switching off deletes them.',
     enabledTitle: 'Waiting to be sent',
@@ -92,7 +92,7 @@ export const settings = {
       sent: {
         title: 'What goes to our server',
         subtitle:
-          'A receipt’s code or PDF, to read its items, and requests for exchange rates. It keeps neither.',
+          'Requests for rates, and a receipt’s code or PDF to read its items. Neither is kept.',
       },
     },
     creditsTitle: 'With thanks to',

@@ -1,20 +1,23 @@
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {useState} from 'react';
-import {ChipGroup} from '@components/molecules/ChipGroup';
+import {StyleSheet, View} from 'react-native';
+import {Chip} from '@components/atoms/Chip';
 import {ListRow} from '@components/molecules/ListRow';
 import {Sheet} from '@components/organisms/Sheet';
 import {strings} from '@constants/languages';
+import {SPACING} from '@constants/theme/metrics';
 import {useSettings} from '../useSettings';
 
 const text = strings.settings;
-const HOUR_OPTIONS = Array.from({length: 24}, (_, hour) => ({
-  value: hour,
-  label: text.hour(hour),
-}));
+const HOURS = Array.from({length: 24}, (_, hour) => hour);
 
 export const ReminderHourRow = () => {
   const {settings, saveSettings} = useSettings();
   const [isOpen, setIsOpen] = useState(false);
+  const selectHour = (reminderHour: number) => {
+    setIsOpen(false);
+    saveSettings({reminderHour});
+  };
   return (
     <>
       <ListRow
@@ -28,16 +31,28 @@ export const ReminderHourRow = () => {
         title={text.reminderHour}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}>
-        <ChipGroup
-          label={text.reminderHour}
-          options={HOUR_OPTIONS}
-          value={settings.reminderHour}
-          onChange={reminderHour => {
-            setIsOpen(false);
-            saveSettings({reminderHour});
-          }}
-        />
+        <View
+          role="radiogroup"
+          aria-label={text.reminderHour}
+          style={styles.grid}>
+          {HOURS.map(hour => (
+            <View key={hour} style={styles.cell}>
+              <Chip
+                role="radio"
+                aria-checked={hour === settings.reminderHour}
+                isSelected={hour === settings.reminderHour}
+                label={text.hour(hour)}
+                onPress={() => selectHour(hour)}
+              />
+            </View>
+          ))}
+        </View>
       </Sheet>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm},
+  cell: {minWidth: '25%', paddingHorizontal: 3},
+});
