@@ -53,6 +53,10 @@ const storePdfLink = (
   link: ReceiptLink,
 ) =>
   writeReceipt(runtime, receiptId, async ({status, pdfPath}) => {
+    // The user typed its details while it was being read.
+    if (status === 'saved') {
+      return [];
+    }
     const {database} = runtime;
     // A PDF that was already kept cannot be refused, so it joins its duplicate.
     const isKept = status !== 'draft';

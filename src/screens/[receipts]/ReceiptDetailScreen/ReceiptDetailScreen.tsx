@@ -32,6 +32,8 @@ import {LookupNotice} from './partials/LookupNotice';
 import {ReceiptRows} from './partials/ReceiptRows';
 
 const text = strings.receipts;
+/** Keeps the total, which follows the items, on the first screen. */
+const MAX_ROW_COUNT = 5;
 
 const ReceiptPage = ({
   detail,
@@ -62,6 +64,7 @@ const ReceiptPage = ({
         {money && (
           <CollapsibleItems
             items={items}
+            maxRowCount={MAX_ROW_COUNT}
             currency={money.currency}
             date={receipt.date}
             receiptId={receiptId}

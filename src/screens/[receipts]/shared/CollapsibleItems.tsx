@@ -1,24 +1,26 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import {useState} from 'react';
+import {useState, type ComponentProps} from 'react';
 import {Button} from '@components/atoms/Button';
 import {ReceiptItemRows} from '@components/organisms/ReceiptItemRows';
 import {strings} from '@constants/languages';
 
-const COLLAPSED_ITEM_COUNT = 5;
-const MAX_UNCOLLAPSED_ITEM_COUNT = 7;
+interface CollapsibleItemsProps extends ComponentProps<typeof ReceiptItemRows> {
+  /** The rows shown until the user asks for all. The button counts as one. */
+  maxRowCount: number;
+}
 
-/** Shortens a long receipt, so that its total stays on the first screen. */
 export const CollapsibleItems = ({
   items,
+  maxRowCount,
   ...rowsProps
-}: Parameters<typeof ReceiptItemRows>[0]) => {
+}: CollapsibleItemsProps) => {
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsed = !isExpanded && items.length > MAX_UNCOLLAPSED_ITEM_COUNT;
+  const isCollapsed = !isExpanded && items.length > maxRowCount;
   return (
     <>
       <ReceiptItemRows
         {...rowsProps}
-        items={isCollapsed ? items.slice(0, COLLAPSED_ITEM_COUNT) : items}
+        items={isCollapsed ? items.slice(0, maxRowCount - 1) : items}
       />
       {isCollapsed && (
         <Button

@@ -5,11 +5,10 @@ import {createReceiptDetailsSchema} from '@actions/forms/receiptForms';
 import {saveReceiptDetails} from '@actions/receipts/editReceipt';
 import {ScanRefusedError} from '@actions/receipts/refusals';
 import {Button} from '@components/atoms/Button';
-import {AmountField} from '@components/molecules/AmountField';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {DateField} from '@components/molecules/DateField';
 import {TextField} from '@components/molecules/TextField';
-import {CurrencyField} from '@components/organisms/CurrencyField';
+import {MoneyField} from '@components/organisms/MoneyField';
 import {FormPage} from '@components/templates/FormPage';
 import {strings} from '@constants/languages';
 import {queryShopSuggestions} from '@db/queries/receiptShops';
@@ -47,10 +46,7 @@ export const ReceiptForm = ({
     date: receipt.date,
   });
   const {control, subscribe} = form;
-  const [currency, shopName] = useWatch({
-    control,
-    name: ['currency', 'shopName'],
-  });
+  const shopName = useWatch({control, name: 'shopName'});
   const {data: shops = []} = useLiveQuery(queryShopSuggestions, shopName);
   // While it is set, the save button answers "It's a different purchase".
   const [similarId, setSimilarId] = useState<string>();
@@ -99,11 +95,11 @@ export const ReceiptForm = ({
         )
       }>
       <PhotoThumbnail receipt={receipt} />
-      <AmountField
+      <MoneyField
         control={control}
         name="total"
         label={text.total}
-        currency={currency}
+        currencyName="currency"
         isLarge
       />
       <View>
@@ -131,7 +127,6 @@ export const ReceiptForm = ({
         )}
       </View>
       <DateField control={control} name="date" />
-      <CurrencyField control={control} name="currency" />
     </FormPage>
   );
 };

@@ -30,6 +30,7 @@ interface DraftPageProps {
 }
 
 const text = strings.scan.preview;
+const MAX_ROW_COUNT = 15;
 
 const readLinkFields = (input: ScanInput) => {
   const result = 'text' in input ? findReceiptLink(input.text) : null;
@@ -69,6 +70,7 @@ export const DraftPage = ({
         {purchase && resolved && (
           <CollapsibleItems
             items={resolved.items}
+            maxRowCount={MAX_ROW_COUNT}
             currency={resolved.currency}
             date={purchase.date}
           />
