@@ -92,7 +92,7 @@ export const describeLine = (
   line: HistoryLine,
   context: LineContext,
 ): LineDescription => {
-  const {kind, relatedKind} = line;
+  const {kind, originalKind} = line;
   const defaults = {...TRANSACTION_ICONS[kind], title: text.kinds[kind]};
   switch (kind) {
     case 'balance':
@@ -106,16 +106,15 @@ export const describeLine = (
     case 'adjustment':
       return {
         ...defaults,
-        caption: text.adjustmentReason(
-          text.adjustmentCauses[relatedKind ?? kind],
-        ),
+        title: text.updateAdjusted,
+        caption: text.adjustmentCauses[line.causeKind ?? kind],
       };
     case 'reversal': {
-      const original = {...line, kind: relatedKind!, amount: -line.amount};
+      const original = {...line, kind: originalKind!, amount: -line.amount};
       return {
         ...defaults,
         caption:
-          relatedKind === 'balance'
+          originalKind === 'balance'
             ? text.cancelsStatement
             : text.cancels(describeLine(original, context).title),
       };

@@ -60,7 +60,7 @@ test('a former opening says what is left to name, instead of reading as a rise',
   await addEntry({kind: 'balance', balance: 350_000, date: '2027-02-01'});
 
   expect(await describeHistory()).toEqual([
-    expect.stringContaining('An earlier balance was added'),
+    'Update adjusted · An earlier balance was added',
     'Former starting balance · €500.00 left to name',
     'Starting balance',
   ]);
@@ -101,6 +101,18 @@ test('a fall that a late expense explains is no longer called unexplained spendi
 
   expect(await describeHistory()).toContain(
     'Balance update · Nothing unexplained',
+  );
+});
+
+test('an adjustment names a correction as its cause', async () => {
+  const expense = {kind: 'expense', accountId, amount: 900, date: '2027-03-10'};
+  const expenseId = await addEntry(expense);
+  await addEntry({kind: 'balance', balance: 260_000});
+
+  await correctEntry(runtime, expenseId, {...expense, amount: 800});
+
+  expect(await describeHistory()).toContain(
+    'Update adjusted · An earlier entry was corrected',
   );
 });
 

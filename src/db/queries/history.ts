@@ -41,8 +41,9 @@ const LINES_SQL = `
     line.accountId AS accountId, line.currency AS currency, line.amount AS amount,
     line.date AS date, position, kind, categoryId, source, note, isOneOff,
     foreignAmount, foreignCurrency,
-    (SELECT kind FROM transactions
-      WHERE id = COALESCE(entry.reversesId, entry.causeId)) AS relatedKind,
+    (SELECT kind FROM transactions WHERE id = entry.reversesId) AS originalKind,
+    (SELECT CASE WHEN correctsId IS NULL THEN kind ELSE 'correction' END
+      FROM transactions WHERE id = entry.causeId) AS causeKind,
     CASE WHEN kind IN ('transfer', 'payment', 'reversal') THEN (SELECT MAX(+accountId)
       FROM lines WHERE transactionId = entry.id AND id != line.id) END AS otherAccountId,
     ${STATUS_SQL} AS status,

@@ -37,8 +37,10 @@ export interface HistoryLine extends HistoryCursor, Money {
   /** The account's balance after this line. */
   balance: number;
   kind: TransactionKind;
-  /** The kind of a reversal's original, or of an adjustment's cause. */
-  relatedKind: TransactionKind | null;
+  /** Set on a reversal. */
+  originalKind: TransactionKind | null;
+  /** Set on an adjustment. */
+  causeKind: TransactionKind | 'correction' | null;
   /** The other side of a transfer or a payment. */
   otherAccountId: string | null;
   categoryId: string | null;
@@ -117,3 +119,11 @@ export const getUnexplainedAmount = ({
   namedAmount,
 }: Pick<HistoryLine, 'difference' | 'namedAmount'>): number =>
   0 - difference - namedAmount;
+
+export const canName = (
+  line: HistoryLine,
+  accounts: readonly Account[],
+): boolean =>
+  hasFall(line, accounts) &&
+  canCorrect(line, accounts) &&
+  getUnexplainedAmount(line) > 0;

@@ -12,23 +12,23 @@ export interface LineRowProps {
   line: HistoryLine;
   showsAccount: boolean;
   onPress(): void;
+  onPressIn?(): void;
 }
 
 const text = strings.history;
 
-/** The worth in days leads the caption, as the running balance is under the amount. */
-export const LineRow = ({line, showsAccount, onPress}: LineRowProps) => {
+export const LineRow = ({line, showsAccount, ...pressProps}: LineRowProps) => {
   const context = useLineContext();
   const {icon, tint, title, caption} = describeLine(line, context);
-  const isCancelled = isReversed(line) || line.kind === 'reversal';
+  // These lines stand for no real movement of money.
+  const isMuted =
+    isReversed(line) || line.kind === 'reversal' || line.kind === 'adjustment';
   const statusText = line.status !== 'active' && text.statuses[line.status];
-  const worthText = isCancelled ? null : context.formatWorth(line);
   const balanceText = context.formatAmount({
     amount: line.balance,
     currency: line.currency,
   });
   const subtitle = joinCaptions([
-    worthText,
     showsAccount && getAccount(context.accounts, line.accountId).name,
     caption,
     line.isOneOff && strings.common.fields.isOneOff,
@@ -43,25 +43,24 @@ export const LineRow = ({line, showsAccount, onPress}: LineRowProps) => {
         title,
         statusText,
         context.formatAmount(line, true),
+        context.formatWorth(line),
         subtitle,
         text.balanceAfter(balanceText),
       ])}
       icon={icon}
-      tint={isCancelled ? 'grey' : tint}
+      tint={isMuted ? 'grey' : tint}
       title={title}
       badge={statusText && <Badge label={statusText} />}
       subtitle={subtitle}
-      onPress={onPress}
+      {...pressProps}
       trailing={
         <>
           <Amount
             money={line}
-            layout="inline"
-            color={isCancelled ? 'textMuted' : undefined}
+            color={isMuted ? 'textMuted' : undefined}
             isSigned
-            isRate
           />
-          <AppText variant="caption" color="textMuted" isTabular>
+          <AppText variant="caption" isTabular>
             {balanceText}
           </AppText>
         </>

@@ -1,4 +1,4 @@
-import {memo, useRef, useState, type RefObject} from 'react';
+import {memo, useCallback, useRef, useState, type RefObject} from 'react';
 import {View} from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -28,28 +28,35 @@ export const SwipeableLineRow = memo(
     const styles = useStyles();
     const navigation = useAppNavigation();
     const openCorrection = useOpenCorrection();
-    const accounts = useAppStore(state => state.accounts);
+    const {isCorrectable, isReversible} = useAppStore(({accounts}) => ({
+      isCorrectable: canCorrect(line, accounts),
+      isReversible: canReverse(line, accounts),
+    }));
     const rowRef = useRef<SwipeableMethods>(null);
+    // A touch that became a swipe must not also count as a tap.
+    const hasSwipedRef = useRef(false);
     const [isOpen, setIsOpen] = useState(false);
 
     const openDetail = () =>
       navigation.navigate('TransactionDetail', {
         transactionId: line.transactionId,
       });
-    const closeRow = () => rowRef.current?.close();
-    const startSwipe = () => {
-      if (!isOpen) {
+    // The swipeable rebuilds its gestures whenever one of these two changes.
+    const startSwipe = useCallback(() => {
+      if (openRowRef.current !== rowRef.current) {
         openRowRef.current?.close();
       }
       openRowRef.current = rowRef.current;
+      hasSwipedRef.current = true;
       setIsOpen(true);
-    };
+    }, [openRowRef]);
+    const hideActions = useCallback(() => setIsOpen(false), []);
     const runSwipeAction = (action: (line: HistoryLine) => void) => {
-      closeRow();
+      rowRef.current?.close();
       action(line);
     };
 
-    if (!canCorrect(line, accounts)) {
+    if (!isCorrectable) {
       return <LineRow {...rowProps} onPress={openDetail} />;
     }
     return (
@@ -59,7 +66,7 @@ export const SwipeableLineRow = memo(
         containerStyle={styles.container}
         childrenContainerStyle={styles.row}
         onSwipeableOpenStartDrag={startSwipe}
-        onSwipeableClose={() => setIsOpen(false)}
+        onSwipeableClose={hideActions}
         renderRightActions={() => (
           <View style={styles.actions}>
             <SwipeAction
@@ -67,7 +74,7 @@ export const SwipeableLineRow = memo(
               isVisible={isOpen}
               onPress={() => runSwipeAction(openCorrection)}
             />
-            {canReverse(line, accounts) && (
+            {isReversible && (
               <SwipeAction
                 type="reverse"
                 isVisible={isOpen}
@@ -76,14 +83,17 @@ export const SwipeableLineRow = memo(
             )}
           </View>
         )}>
-        <LineRow {...rowProps} onPress={isOpen ? ignorePress : openDetail} />
+        <LineRow
+          {...rowProps}
+          onPressIn={() => {
+            hasSwipedRef.current = false;
+          }}
+          onPress={() => !hasSwipedRef.current && openDetail()}
+        />
       </ReanimatedSwipeable>
     );
   },
 );
-
-// The swipeable closes itself on a tap.
-const ignorePress = () => {};
 
 // The row slides to the edges of its card, across the card's padding.
 const useStyles = createStylesHook(colors => ({

@@ -43,10 +43,10 @@ export const history = {
     payment: 'An earlier payment was added',
     balance: 'An earlier balance was added',
     adjustment: 'An earlier entry changed',
+    correction: 'An earlier entry was corrected',
     reversal: 'An earlier entry was reversed',
   },
-  adjustmentReason: (cause: string) =>
-    `${cause}; your balance stays as entered`,
+  updateAdjusted: 'Update adjusted',
   balanceAfter: (amount: string) => `Balance after: ${amount}`,
   correct: 'Correct',
   reverse: 'Reverse',

@@ -50,8 +50,8 @@ export const TransactionDetailScreen = ({
               <Summary {...detail} />
               {isUpdate(detail.line, accounts) ? (
                 <>
-                  <StatementRows {...detail} />
                   <NamedParts {...detail} />
+                  <StatementRows {...detail} />
                 </>
               ) : (
                 <SideRows {...detail} />

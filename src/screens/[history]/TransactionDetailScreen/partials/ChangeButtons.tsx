@@ -4,12 +4,10 @@ import {TRANSACTION_ICONS} from '@constants/icons/transactionIcons';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
 import {
+  canName,
   canReverse,
-  getUnexplainedAmount,
-  hasFall,
   type HistoryLine,
 } from '@domain/history/historyLine';
-import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
 import {useOpenCorrection} from '@hooks/useOpenCorrection';
 
@@ -19,41 +17,27 @@ interface ChangeButtonsProps {
 }
 
 export const ChangeButtons = ({line, onReverse}: ChangeButtonsProps) => {
-  const navigation = useAppNavigation();
   const openCorrection = useOpenCorrection();
   const accounts = useAppStore(state => state.accounts);
-  const isNameable = hasFall(line, accounts) && getUnexplainedAmount(line) > 0;
   return (
-    <>
-      {isNameable && (
+    <View style={styles.row}>
+      {canReverse(line, accounts) && (
         <Button
-          label={strings.naming.namePart}
-          onPress={() =>
-            navigation.navigate('NamedPartEditor', {
-              transactionId: line.transactionId,
-            })
-          }
-        />
-      )}
-      <View style={styles.row}>
-        {canReverse(line, accounts) && (
-          <Button
-            label={strings.history.reverse}
-            icon={TRANSACTION_ICONS.reversal.icon}
-            variant="danger"
-            onPress={() => onReverse(line)}
-            style={styles.button}
-          />
-        )}
-        <Button
-          label={strings.history.correct}
-          icon={TRANSACTION_ICONS.correction.icon}
-          variant={isNameable ? 'secondary' : 'primary'}
-          onPress={() => openCorrection(line)}
+          label={strings.history.reverse}
+          icon={TRANSACTION_ICONS.reversal.icon}
+          variant="danger"
+          onPress={() => onReverse(line)}
           style={styles.button}
         />
-      </View>
-    </>
+      )}
+      <Button
+        label={strings.history.correct}
+        icon={TRANSACTION_ICONS.correction.icon}
+        variant={canName(line, accounts) ? 'secondary' : 'primary'}
+        onPress={() => openCorrection(line)}
+        style={styles.button}
+      />
+    </View>
   );
 };
 

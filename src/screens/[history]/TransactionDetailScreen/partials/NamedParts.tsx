@@ -1,3 +1,4 @@
+import {Button} from '@components/atoms/Button';
 import {Amount} from '@components/molecules/Amount';
 import {ListRow} from '@components/molecules/ListRow';
 import {RowGroup} from '@components/molecules/RowGroup';
@@ -5,13 +6,19 @@ import {SectionTitle} from '@components/molecules/SectionTitle';
 import {UNEXPLAINED_ICON} from '@constants/icons/transactionIcons';
 import {strings} from '@constants/languages';
 import type {TransactionDetail} from '@db/queries/transactionDetail';
-import {getUnexplainedAmount, hasFall} from '@domain/history/historyLine';
+import {
+  canName,
+  getUnexplainedAmount,
+  hasFall,
+} from '@domain/history/historyLine';
 import {getAccount} from '@domain/ledger/account';
+import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
 import {NamedPartRow} from './NamedPartRow';
 
 /** Splits an update's fall into its named parts and the unexplained rest. */
 export const NamedParts = ({line, parts}: TransactionDetail) => {
+  const navigation = useAppNavigation();
   const accounts = useAppStore(state => state.accounts);
   if (!hasFall(line, accounts)) {
     return null;
@@ -33,6 +40,16 @@ export const NamedParts = ({line, parts}: TransactionDetail) => {
           />
         )}
       </RowGroup>
+      {canName(line, accounts) && (
+        <Button
+          label={strings.naming.namePart}
+          onPress={() =>
+            navigation.navigate('NamedPartEditor', {
+              transactionId: line.transactionId,
+            })
+          }
+        />
+      )}
     </>
   );
 };
