@@ -117,16 +117,16 @@ export const HISTORY_SAMPLES: Sample[] = [
   },
   {
     id: 'long-history',
-    label: '120 daily expenses',
+    label: '80 small expenses',
     createScenario: now => ({
       steps: [
-        createOpeningStep(getTimeDaysAgo(now, 120)),
-        ...Array.from({length: 120}, (_, index): Step => ({
-          at: getTimeDaysAgo(now, 119 - index),
+        createOpeningStep(getTimeDaysAgo(now, 30)),
+        ...Array.from({length: 80}, (_, index): Step => ({
+          at: getTimeDaysAgo(now, 7 - Math.floor(index / 10)),
           do: 'expense',
           account,
           amount: '10',
-          note: `Lunch ${index + 1}`,
+          note: `Snack ${index + 1}`,
         })),
       ],
     }),
