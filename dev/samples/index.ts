@@ -6,6 +6,7 @@ import {HABIT_SAMPLES} from './habitSamples';
 import {INSIGHTS_SAMPLES} from './insightsSamples';
 import {LIFE_SAMPLE} from './life/lifeSample';
 import {RECEIPT_SAMPLES} from './receiptSamples';
+import {PRICE_SAMPLES} from './priceSamples';
 import {RUNWAY_SAMPLES} from './runwaySamples';
 import type {Sample} from './sample';
 
@@ -20,4 +21,5 @@ export const SAMPLES: Sample[] = [
   ...DEBT_SAMPLES,
   ...HABIT_SAMPLES,
   ...INSIGHTS_SAMPLES,
+  ...PRICE_SAMPLES,
 ];

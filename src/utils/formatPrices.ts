@@ -25,6 +25,7 @@ export const formatQuantity = (
   quantity: number,
   unit: Unit,
   decimalMark: DecimalMark,
+  maxDecimals = 3,
 ): string => {
   const size = Math.abs(quantity);
   return unit !== 'pcs' && size < 1
@@ -32,9 +33,15 @@ export const formatQuantity = (
         formatWithoutTrailingZeros(quantity * 1000, 1, decimalMark),
       )
     : text.quantity[unit](
-        formatWithoutTrailingZeros(quantity, size < 10 ? 3 : 1, decimalMark),
+        formatWithoutTrailingZeros(quantity, maxDecimals, decimalMark),
       );
 };
+
+export const formatTotalQuantity = (
+  quantity: number,
+  unit: Unit,
+  decimalMark: DecimalMark,
+): string => formatQuantity(quantity, unit, decimalMark, 1);
 
 const formatBoundedPercent = (
   change: number,

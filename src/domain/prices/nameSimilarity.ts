@@ -15,22 +15,28 @@ export interface NameTokens {
   words: Word[];
   /** A fat or cocoa content, which tells otherwise equal names apart. */
   percentage: number | null;
+  /** The pieces in a pack, as in `10/1` or `10 kom`. */
+  pieceCount: number | null;
 }
 
-export const tokenizeName = (normalizedName: string): NameTokens => {
-  const percentageText = /(\d+(?:[.,]\d+)?) ?%/.exec(normalizedName)?.[1];
-  return {
-    words: [...new Set(normalizedName.match(/[a-z]{2,}/g))]
-      .filter(text => !IGNORED_WORDS.has(text))
-      .map(text => ({
-        text,
-        consonantKey: text[0] + text.slice(1).replace(/[aeiouj]/g, ''),
-      })),
-    percentage: percentageText
-      ? Number(percentageText.replace(',', '.'))
-      : null,
-  };
+const matchNumber = (text: string, pattern: RegExp) => {
+  const numberText = pattern.exec(text)?.[1];
+  return numberText ? Number(numberText.replace(',', '.')) : null;
 };
+
+export const tokenizeName = (normalizedName: string): NameTokens => ({
+  words: [...new Set(normalizedName.match(/[a-z]{2,}/g))]
+    .filter(text => !IGNORED_WORDS.has(text))
+    .map(text => ({
+      text,
+      consonantKey: text[0] + text.slice(1).replace(/[aeiouj]/g, ''),
+    })),
+  percentage: matchNumber(normalizedName, /(\d+(?:[.,]\d+)?) ?%/),
+  pieceCount: matchNumber(normalizedName, /(\d+) ?(?:\/1|kom|cope|pz)\b/),
+});
+
+const areCompatible = (left: number | null, right: number | null) =>
+  left === null || right === null || left === right;
 
 const isAbbreviation = (shortWord: Word, longWord: Word) =>
   shortWord.text.length >= MIN_ABBREVIATION_LENGTH &&
@@ -70,9 +76,8 @@ export const isLikelyMatch = (
   right: NameTokens,
   isSameShop: boolean,
 ): boolean =>
-  (left.percentage === null ||
-    right.percentage === null ||
-    left.percentage === right.percentage) &&
+  areCompatible(left.percentage, right.percentage) &&
+  areCompatible(left.pieceCount, right.pieceCount) &&
   countSharedWords(left, right) ===
     Math.min(left.words.length, right.words.length) &&
   getNameSimilarity(left, right) >= (isSameShop ? 1 : MIN_LIKELY_SIMILARITY);

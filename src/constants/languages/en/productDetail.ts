@@ -3,6 +3,12 @@ import {formatCount} from './plural';
 export const productDetail = {
   title: 'Product',
   missingTitle: 'Nothing here any more',
+  inPeriod: {
+    month: 'in a month',
+    quarter: 'in a quarter',
+    year: 'in a year',
+    all: 'in all',
+  },
   notBought: (inPeriod: string) => `Not bought ${inPeriod}`,
   neverBought: 'Not scanned yet',
   needsFirstPrice:

@@ -30,9 +30,10 @@ export const products = {
   due: {
     title: 'Due soon',
     overdue: 'Due now',
+    tomorrow: 'Due tomorrow',
     showFewer: 'Show fewer',
-    inDays: (dayCount: number) => `In ${formatCount(dayCount, 'day')}`,
-    cheapestAt: (shop: string) => `cheapest at ${shop}`,
+    inDays: (dayCount: number) => `Due in ${formatCount(dayCount, 'day')}`,
+    cheapestAt: (shop: string) => `Cheapest at ${shop}`,
   },
   match: {
     title: 'Same product?',
@@ -46,7 +47,7 @@ export const products = {
   merge: {
     title: 'Same product as…',
     explanation: (perUnit: string, currency: string) =>
-      `Pick the product that it joins; later scans follow. Listed are those priced ${perUnit} in ${currency}, so if one is missing, check both pack sizes.`,
+      `Tap the product to merge it into; later scans will follow. Only products priced ${perUnit} in ${currency} fit. If one is missing, check both pack sizes.`,
     merged: (name: string) => `Merged into ${name}`,
     mergedDetail: (purchaseCount: number, shopCount: number) =>
       `Now ${formatCount(purchaseCount, 'purchase')} in ${formatCount(shopCount, 'shop')}`,

@@ -27,6 +27,7 @@ const MergePage = ({product}: {product: Product}) => {
   return (
     <Page title={text.title} subtitle={product.name}>
       <ProductPicker
+        actionLabel={strings.products.match.merge}
         query={query}
         searchText={searchText}
         onSearch={setSearchText}

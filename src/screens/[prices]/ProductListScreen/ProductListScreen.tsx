@@ -11,7 +11,7 @@ import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
 import {toMoney} from '@domain/prices/toMoney';
 import {useShelfPrice} from '@hooks/useShelfPrice';
-import {formatQuantity} from '@utils/formatPrices';
+import {formatTotalQuantity} from '@utils/formatPrices';
 import {PeriodChips} from '../partials/PeriodChips';
 import {ProductRow} from '../partials/ProductRow';
 import {DueSoon} from './partials/DueSoon';
@@ -98,7 +98,7 @@ export const ProductListScreen = () => {
         <ProductRow
           product={product}
           period={filter.period}
-          subtitle={`${formatQuantity(product.quantity, product.unit, decimalMark)} · ${formatShelfPrice(product.spent / product.quantity, product)}`}
+          subtitle={`${formatTotalQuantity(product.quantity, product.unit, decimalMark)} · ${formatShelfPrice(product.spent / product.quantity, product)}`}
           trailing={<Amount money={toMoney(product.spent, product.currency)} />}
           testID="product-row"
         />

@@ -3,7 +3,6 @@ import {Fragment} from 'react';
 import {Button} from '@components/atoms/Button';
 import {ListRow} from '@components/molecules/ListRow';
 import {QueryBoundary} from '@components/molecules/QueryBoundary';
-import {RowGroup} from '@components/molecules/RowGroup';
 import {LockedState} from '@components/organisms/LockedState';
 import {PageScroll} from '@components/templates/PageScroll';
 import {strings} from '@constants/languages';
@@ -20,6 +19,7 @@ import {getReceiptsRoute} from '@utils/menuRoutes';
 import {BasketCosts} from './partials/BasketCosts';
 import {CheapestShopCard} from './partials/CheapestShopCard';
 import {ShopRanking} from './partials/ShopRanking';
+import {ShopRows} from './partials/ShopRows';
 
 const text = strings.shops;
 
@@ -35,8 +35,9 @@ export const ShopListScreen = () => {
   if (isLoading && pricedShops.length > 1) {
     return (
       <PageScroll>
-        <RowGroup>
-          {pricedShops.map(({id, name}) => (
+        <ShopRows
+          shops={pricedShops}
+          renderRow={({id, name}) => (
             <ListRow
               key={id}
               icon={faStore}
@@ -44,8 +45,8 @@ export const ShopListScreen = () => {
               title={name}
               subtitle={text.comparing}
             />
-          ))}
-        </RowGroup>
+          )}
+        />
       </PageScroll>
     );
   }

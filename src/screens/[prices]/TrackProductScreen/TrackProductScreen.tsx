@@ -27,6 +27,7 @@ export const TrackProductScreen = ({
   return (
     <Page title={text.trackTitle} subtitle={text.trackSubtitle}>
       <ProductPicker
+        actionLabel={text.trackTitle}
         query={query}
         searchText={searchText}
         onSearch={setSearchText}

@@ -1,4 +1,5 @@
 import type {PropsWithChildren} from 'react';
+import {AppText} from '@components/atoms/AppText';
 import {QueryBoundary} from '@components/molecules/QueryBoundary';
 import {SearchBox} from '@components/molecules/SearchBox';
 import {GroupedList} from '@components/organisms/GroupedList';
@@ -15,6 +16,8 @@ const text = strings.products;
 interface ProductPickerProps extends PropsWithChildren {
   query: LiveQuery<PricedProduct[]>;
   searchText: string;
+  /** Ends each row, and says what a tap does. */
+  actionLabel: string;
   onSearch(text: string): void;
   onSelect(product: PricedProduct): void;
 }
@@ -23,6 +26,7 @@ interface ProductPickerProps extends PropsWithChildren {
 export const ProductPicker = ({
   query,
   searchText,
+  actionLabel,
   onSearch,
   onSelect,
   children,
@@ -63,6 +67,11 @@ export const ProductPicker = ({
             product.latestPrice === null
               ? strings.inflation.noPrice
               : formatShelfPrice(product.latestPrice, product)
+          }
+          trailing={
+            <AppText variant="strong" color="link">
+              {actionLabel}
+            </AppText>
           }
           onPress={() => onSelect(product)}
         />

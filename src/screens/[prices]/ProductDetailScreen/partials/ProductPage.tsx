@@ -8,7 +8,7 @@ import type {Period} from '@domain/prices/period';
 import {toMoney} from '@domain/prices/toMoney';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useLens} from '@hooks/useLens';
-import {formatQuantity} from '@utils/formatPrices';
+import {formatTotalQuantity} from '@utils/formatPrices';
 import {PeriodChips} from '../../partials/PeriodChips';
 import {useProductActions} from '../../useProductActions';
 import {PriceCard} from './PriceCard';
@@ -34,7 +34,7 @@ export const ProductPage = ({
   const navigation = useAppNavigation();
   const {formatAmount, decimalMark} = useLens();
   const {setTracked} = useProductActions();
-  const inPeriod = strings.products.inPeriod[period];
+  const inPeriod = text.inPeriod[period];
   const noPurchaseText =
     detail.purchaseDayCount === 0 ? text.neverBought : text.notBought(inPeriod);
   return (
@@ -42,7 +42,7 @@ export const ProductPage = ({
       title={product.name}
       subtitle={
         quantity > 0
-          ? `${formatQuantity(quantity, product.unit, decimalMark)} · ${formatAmount(toMoney(spent, product.currency))} ${inPeriod}`
+          ? `${formatTotalQuantity(quantity, product.unit, decimalMark)} · ${formatAmount(toMoney(spent, product.currency))} ${inPeriod}`
           : noPurchaseText
       }>
       <GroupedList

@@ -40,12 +40,16 @@ export const ShopPriceRows = ({detail}: {detail: ProductDetail}) => {
               formatShortDay(shop.latestDay, today),
             )}
             trailing={
-              <>
-                <UnitPrice pricePerUnit={shop.latestPrice} product={product} />
-                {shop.difference !== null && !isCheapest(shop) && (
-                  <PriceDifference change={shop.difference} />
-                )}
-              </>
+              <UnitPrice
+                pricePerUnit={shop.latestPrice}
+                product={product}
+                caption={
+                  shop.difference !== null &&
+                  !isCheapest(shop) && (
+                    <PriceDifference change={shop.difference} />
+                  )
+                }
+              />
             }
           />
         ))}

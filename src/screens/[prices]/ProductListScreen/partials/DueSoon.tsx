@@ -7,7 +7,6 @@ import {countDaysBetween, type Day} from '@domain/calendar/day';
 import {isCheapest, type ShopPrice} from '@domain/prices/shopPrices';
 import {useAppStore} from '@hooks/useAppStore';
 import {useLiveQuery} from '@hooks/useLiveQuery';
-import {getRelativeDayName} from '@utils/formatDate';
 import {ProductRow} from '../../partials/ProductRow';
 import {UnitPrice} from '../../partials/UnitPrice';
 
@@ -17,10 +16,10 @@ const EXPANDED_ROW_COUNT = 25;
 
 const describeDueDay = (day: Day, today: Day) => {
   const dayCount = countDaysBetween(today, day);
-  if (dayCount < 0) {
+  if (dayCount <= 0) {
     return text.overdue;
   }
-  return getRelativeDayName(day, today) ?? text.inDays(dayCount);
+  return dayCount === 1 ? text.tomorrow : text.inDays(dayCount);
 };
 
 const describeShop = (shop: ShopPrice) =>
@@ -56,7 +55,7 @@ export const DueSoon = () => {
             subtitle={[
               describeDueDay(product.nextPurchaseDay ?? today, today),
               ...(cheapestShop ? [describeShop(cheapestShop)] : []),
-            ].join(' · ')}
+            ].join('\n')}
             trailing={
               cheapestShop && (
                 <UnitPrice

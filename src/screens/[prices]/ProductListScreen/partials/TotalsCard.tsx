@@ -9,7 +9,7 @@ import {groupBy, sumBy} from '@domain/collections';
 import type {Period} from '@domain/prices/period';
 import {toMoney} from '@domain/prices/toMoney';
 import {useLens} from '@hooks/useLens';
-import {formatQuantity} from '@utils/formatPrices';
+import {formatTotalQuantity} from '@utils/formatPrices';
 
 const text = strings.products;
 
@@ -25,7 +25,7 @@ const UnitLine = ({quantity, spent, unit, currency}: UnitTotals) => {
   return (
     <View style={styles.line}>
       <AppText variant="strong" color="onBrand">
-        {formatQuantity(quantity, unit, decimalMark)}
+        {formatTotalQuantity(quantity, unit, decimalMark)}
       </AppText>
       <AppText color="onBrandMuted" isTabular>
         {`${formatAmount(toMoney(spent / quantity, currency))} ${strings.prices.perUnit[unit]}`}
@@ -55,7 +55,13 @@ export const TotalsCard = ({totals, period, isCompact}: TotalsCardProps) => (
           color="accent"
           worthColor="onBrandMuted"
         />
-        {!isCompact && rows.map(row => <UnitLine key={row.unit} {...row} />)}
+        {!isCompact && (
+          <View style={styles.unitLines}>
+            {rows.map(row => (
+              <UnitLine key={row.unit} {...row} />
+            ))}
+          </View>
+        )}
       </View>
     ))}
   </Panel>
@@ -63,6 +69,7 @@ export const TotalsCard = ({totals, period, isCompact}: TotalsCardProps) => (
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs},
+  unitLines: {gap: 2, marginTop: SPACING.sm},
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

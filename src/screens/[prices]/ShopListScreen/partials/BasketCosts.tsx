@@ -1,12 +1,12 @@
 import {faBasketShopping} from '@fortawesome/free-solid-svg-icons/faBasketShopping';
 import {Amount} from '@components/molecules/Amount';
 import {ListRow} from '@components/molecules/ListRow';
-import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionTitle} from '@components/molecules/SectionTitle';
 import {strings} from '@constants/languages';
 import type {ComparedShop} from '@db/queries/prices/shopComparison';
 import {toMoney} from '@domain/prices/toMoney';
 import {Hint} from '../../partials/Hint';
+import {ShopRows} from './ShopRows';
 
 const text = strings.shops;
 
@@ -19,8 +19,9 @@ interface BasketCostsProps {
 export const BasketCosts = ({title, shops}: BasketCostsProps) => (
   <>
     <SectionTitle title={title} />
-    <RowGroup>
-      {shops.map(shop => (
+    <ShopRows
+      shops={shops}
+      renderRow={shop => (
         <ListRow
           key={shop.id}
           testID="shop-basket"
@@ -30,8 +31,8 @@ export const BasketCosts = ({title, shops}: BasketCostsProps) => (
           subtitle={text.basketCoverage(shop.pricedCount, shop.productCount)}
           trailing={<Amount money={toMoney(shop.basketCost, shop.currency)} />}
         />
-      ))}
-    </RowGroup>
+      )}
+    />
     <Hint>{text.basketHint}</Hint>
   </>
 );

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Icon} from '@components/atoms/Icon';
 import {ListRow} from '@components/molecules/ListRow';
-import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionTitle} from '@components/molecules/SectionTitle';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
@@ -15,6 +14,7 @@ import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useRuntime} from '@hooks/useRuntime';
 import {getChangeColor} from '@utils/formatPrices';
 import {Hint} from '../../partials/Hint';
+import {ShopRows} from './ShopRows';
 
 const text = strings.shops;
 
@@ -66,11 +66,10 @@ const ShopRow = ({shop}: {shop: ComparedShop}) => {
 export const ShopRanking = ({title, shops}: ShopRankingProps) => (
   <>
     <SectionTitle title={title} />
-    <RowGroup>
-      {shops.map(shop => (
-        <ShopRow key={shop.id} shop={shop} />
-      ))}
-    </RowGroup>
+    <ShopRows
+      shops={shops}
+      renderRow={shop => <ShopRow key={shop.id} shop={shop} />}
+    />
     <Hint>{text.indexHint}</Hint>
   </>
 );
