@@ -62,7 +62,7 @@ export const queryProductList = async (
   const [products, totals, hasAnyPurchase] = await Promise.all([
     database.query<ListedProduct>(
       `SELECT ${PRODUCT_COLUMNS}, SUM(quantity) AS quantity, SUM(spent) AS spent,
-         CASE currency ${'WHEN ? THEN ? '.repeat(weights.length)} END AS weight
+         CASE currency ${'WHEN ? THEN CAST(? AS REAL) '.repeat(weights.length)} END AS weight
        FROM ${PERIOD_PURCHASES} WHERE ${search.sql} GROUP BY products.id
        ORDER BY ${ORDER_TERMS[sort]}, products.id LIMIT ${rowLimit}`,
       [...weights.flat(), startDay, ...search.params],
