@@ -39,11 +39,9 @@ export const streak = {
   statuses,
   weekOf: (date: string) => `Week of ${date}`,
   weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
-  cadence: 'Your rhythm',
-  cadences: {day: 'Daily', week: 'Weekly', month: 'Monthly'},
   cadenceHint: 'Changing it recounts your history. Nothing is lost.',
   reminder: 'Reminder',
   reminderOff: 'Switched off',
-  reminderTime: (hour: number, cadence: Cadence) =>
-    `At ${hour}:00${cadence === 'day' ? '' : ` on the ${cadence}’s last day`}, if nothing is logged yet`,
+  reminderTime: (time: string, cadence: Cadence) =>
+    `At ${time}${cadence === 'day' ? '' : ` on the ${cadence}’s last day`}, if nothing is logged yet`,
 };

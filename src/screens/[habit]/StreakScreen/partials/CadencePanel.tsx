@@ -17,7 +17,7 @@ import {useRuntime} from '@hooks/useRuntime';
 const text = strings.streak;
 const CADENCE_OPTIONS = CADENCES.map(value => ({
   value,
-  label: text.cadences[value],
+  label: strings.onboarding.cadences[value].title,
 }));
 
 export const CadencePanel = () => {
@@ -27,11 +27,11 @@ export const CadencePanel = () => {
   const settings = useAppStore(state => state.settings);
   return (
     <>
-      <SectionTitle title={text.cadence} />
+      <SectionTitle title={strings.settings.cadence} />
       <RowGroup>
         <View style={styles.picker}>
           <ChipGroup
-            label={text.cadence}
+            label={strings.settings.cadence}
             options={CADENCE_OPTIONS}
             value={settings.cadence}
             onChange={cadence =>
@@ -48,7 +48,10 @@ export const CadencePanel = () => {
           title={text.reminder}
           subtitle={
             settings.areRemindersEnabled
-              ? text.reminderTime(settings.reminderHour, settings.cadence)
+              ? text.reminderTime(
+                  strings.settings.hour(settings.reminderHour),
+                  settings.cadence,
+                )
               : text.reminderOff
           }
           onPress={() => navigation.popTo('Menu', {screen: 'Settings'})}
