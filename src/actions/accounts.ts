@@ -119,7 +119,7 @@ export const editAccount = (
     assertSameDebtKind(account, details);
     assertUniqueName(
       details.name,
-      accounts.filter(account => account.id !== id),
+      accounts.filter(other => other.id !== id),
     );
     return buildAccountUpdates(id, details);
   });

@@ -32,6 +32,7 @@ const submitArchive = (accountId, values = {}) => {
     isMoved: true,
     otherAccountId: bankId,
     otherAmount: '',
+    isInBalance: false,
     isOneOff: false,
     ...values,
   });
@@ -47,6 +48,16 @@ beforeEach(async () => {
 
 test('the remainder moves to the other account', async () => {
   await submitArchive(await addOtherAccount());
+
+  expect(getBankBalance()).toBe(330_000);
+});
+
+test('a remainder already in today’s balance is not counted twice', async () => {
+  await addEntries(runtime, [
+    {kind: 'balance', accountId: bankId, balance: 330_000, date: '2027-03-31'},
+  ]);
+
+  await submitArchive(await addOtherAccount(), {isInBalance: true});
 
   expect(getBankBalance()).toBe(330_000);
 });

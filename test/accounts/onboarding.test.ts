@@ -44,6 +44,15 @@ test('the income precedes today’s balance', async () => {
   expect(runway.estimate).toMatchObject({burnPerDay: 5_000, dayCount: 54});
 });
 
+test('the shortcut completes its path steps as assisted', async () => {
+  const {pathProgress} = await submitOnboarding();
+
+  expect(pathProgress.steps).toEqual({
+    balance: {status: 'done_assisted'},
+    income: {status: 'done_assisted'},
+  });
+});
+
 test.each(['', '0'])('an income of "%s" means none', async income => {
   const {runway} = await submitOnboarding({income});
 

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import type {Day} from '@domain/calendar/day';
 import {getAccount, type Account} from '@domain/ledger/account';
 import type {Entry} from '@domain/ledger/entry';
 import {createAmountField, hiddenAmountField} from './fields';
@@ -14,6 +13,8 @@ export interface ArchiveFormValues {
   otherAccountId: string;
   /** Read only when the other account has another currency. */
   otherAmount: string;
+  /** Whether the other account's update on `date` already includes the remainder. */
+  isInBalance: boolean;
   /** Read only for money that was spent. */
   isOneOff: boolean;
 }
@@ -36,7 +37,7 @@ const createSettlement = (
   {id, balance, currency, loan}: Account,
   other: Account,
   otherAmount: number,
-  date: Day,
+  {date, isInBalance}: ArchiveFormValues,
 ): Entry => {
   if (balance > 0) {
     return {
@@ -46,6 +47,7 @@ const createSettlement = (
       targetAccountId: other.id,
       targetAmount: otherAmount,
       date,
+      isInBalance,
     };
   }
   const repayment = {
@@ -54,6 +56,7 @@ const createSettlement = (
     targetAccountId: id,
     targetAmount: -balance,
     date,
+    isInBalance,
   };
   return loan
     ? {
@@ -85,9 +88,10 @@ export const createArchiveSchema: FormSchemaFactory<
       otherAmount: hasOtherAmount
         ? createAmountField(other.currency, context)
         : hiddenAmountField,
+      isInBalance: z.boolean(),
       isOneOff: z.boolean(),
     })
-    .transform(({accountId, date, isMoved, otherAmount}) => {
+    .transform(({accountId, isMoved, otherAmount}) => {
       if (account.balance === 0) {
         return {accountId, closingEntry: null};
       }
@@ -96,7 +100,7 @@ export const createArchiveSchema: FormSchemaFactory<
             account,
             other,
             otherAmount ?? Math.abs(account.balance),
-            date,
+            values,
           )
         : createWriteOff(account, values);
       return {accountId, closingEntry};

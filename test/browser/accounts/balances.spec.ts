@@ -62,6 +62,22 @@ test('on the opening day, the starting balance can be corrected', async ({
   await expect(app.getToast()).toContainText(/Correction saved.*€300\.00/);
 });
 
+test('a correction is compared with the books before the original', async ({
+  app,
+  page,
+}) => {
+  await app.openSample('one-month');
+  await app.openTab('Accounts');
+  await page.getByRole('button', {name: '−€1,500.00'}).click();
+  await app.tapButton(/^Correct/);
+  await expect(page.getByTestId('book-balance')).toContainText('€4,200.00');
+  await app.fillField(PAST_BALANCE_LABEL, '2400');
+
+  await app.tapButton('Save correction');
+
+  await expect(app.getToast()).toContainText('Runway 54 → 40 days');
+});
+
 test('a month’s upkeep of three accounts takes at most 8 taps', async ({
   app,
   page,
@@ -98,6 +114,20 @@ test('a check-in leaves a blank account stale', async ({app}) => {
     'Cash needs a look',
     'Savings needs a look',
   ]);
+});
+
+test('undo withdraws a previewed check-in and its income', async ({app}) => {
+  await openBalanceForm(app, 'check-in-due');
+  await app.fillField('Holds now: Bank', '2700');
+  await app.tapButton('Add income: Bank');
+  await app.fillField('Income not logged yet: Bank', '1200');
+  await app.getText('126 days').waitFor();
+  await app.tapButton('Save check-in');
+
+  await app.tapButton('Undo');
+
+  await app.openTab('Accounts');
+  await expect(app.getText('€6,600.00 in all')).toBeVisible();
 });
 
 test('an empty check-in is refused', async ({app, page}) => {

@@ -17,8 +17,8 @@ export const balance = {
     rise: 'Taken off your spending',
     loan: 'Changes what you owe, never your spending',
   },
-  becomesOpening: (name: string, date: string) =>
-    `${name} starts on ${date} now. This earlier figure becomes its starting balance, and the change since then shows what you spend.`,
+  becomesOpening: (date: string) =>
+    `This is before the account’s first day, ${date}, so it becomes its starting balance.`,
   correctsOpening:
     'This is the starting balance, so it counts as neither income nor spending.',
   isOpeningCorrection: 'Correct the starting balance',
@@ -58,7 +58,7 @@ export const balance = {
     holds: 'Holds now',
     owes: 'Owed now',
     fieldLabel: (label: string, name: string) => `${label}: ${name}`,
-    skip: 'Leave empty to skip',
+    skip: 'Blank to skip',
     unchanged: 'Unchanged',
     addIncome: 'Add income',
     income: 'Income not logged yet',

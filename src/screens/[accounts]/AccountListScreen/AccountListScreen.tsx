@@ -14,6 +14,8 @@ import {useAppStore} from '@hooks/useAppStore';
 import {ArchivedAccounts} from './partials/ArchivedAccounts';
 
 const text = strings.accounts;
+/** A longer name would wrap the update button's label. */
+const MAX_BUTTON_NAME_LENGTH = 14;
 
 export const AccountListScreen = () => {
   const navigation = useAppNavigation();
@@ -40,7 +42,11 @@ export const AccountListScreen = () => {
             }
           />
           <Button
-            label={text.updateNamed(account.name)}
+            label={
+              account.name.length > MAX_BUTTON_NAME_LENGTH
+                ? strings.navigation.quickActions.balance.title
+                : text.updateNamed(account.name)
+            }
             onPress={() => navigation.navigate('UpdateBalance', {accountId})}
           />
           <View style={styles.links}>

@@ -39,6 +39,7 @@ export const useArchiveForm = ({
     isMoved: true,
     otherAccountId: suggestedAccount.id,
     otherAmount: '',
+    isInBalance: false,
     isOneOff: false,
   });
   const other = getAccount(

@@ -45,7 +45,9 @@ export const useBalanceForm = ({
   const originalLine = original?.lines[0];
   const initialAccount = getAccount(
     accounts,
-    originalLine?.accountId ?? accountId ?? activeAccounts[0]!.id,
+    originalLine?.accountId ??
+      accountId ??
+      activeAccounts.find(({loan}) => !loan)!.id,
   );
   const form = useSchemaForm(createBalanceUpdateSchema, {
     accountId: initialAccount.id,

@@ -9,6 +9,7 @@ import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionTitle} from '@components/molecules/SectionTitle';
 import {SwitchField} from '@components/molecules/SwitchField';
 import {AccountField} from '@components/organisms/AccountField';
+import {InBalanceField} from '@components/organisms/InBalanceField';
 import {RunwayPreview} from '@components/organisms/RunwayPreview';
 import {FormPage} from '@components/templates/FormPage';
 import {getAccountIcon} from '@constants/icons/accountIcons';
@@ -21,7 +22,7 @@ const text = strings.accounts.archive;
 const {fields} = strings.common;
 
 export const ArchiveForm = (options: ArchiveFormOptions) => {
-  const {account, otherAccounts} = options;
+  const {account, otherAccounts, date} = options;
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   const {form, other, remainder, runway, markOtherAmountEdited} =
@@ -29,6 +30,8 @@ export const ArchiveForm = (options: ArchiveFormOptions) => {
   const {control} = form;
   const {field} = useController({control, name: 'isMoved'});
   const isMoved = field.value;
+  // Placed before this account's own update, the entry would not bring it to zero.
+  const canPrecedeUpdate = account.lastStatementDay < date;
   const labels = account.balance < 0 ? text.debt : text.funds;
   return (
     <FormPage
@@ -81,6 +84,14 @@ export const ArchiveForm = (options: ArchiveFormOptions) => {
               label={labels.otherAmount(other.name)}
               currency={other.currency}
               onChangeText={markOtherAmountEdited}
+            />
+          )}
+          {isMoved && canPrecedeUpdate && (
+            <InBalanceField
+              control={control}
+              name="isInBalance"
+              accounts={[other]}
+              date={date}
             />
           )}
           {!isMoved && account.balance > 0 && (

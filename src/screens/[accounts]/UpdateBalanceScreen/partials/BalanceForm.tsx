@@ -74,10 +74,7 @@ export const BalanceForm = (options: BalanceFormOptions) => {
           message={
             mode.correctedId === account.openingId
               ? text.correctsOpening
-              : text.becomesOpening(
-                  account.name,
-                  formatDay(account.openingDay, today),
-                )
+              : text.becomesOpening(formatDay(account.openingDay, today))
           }
         />
       )}

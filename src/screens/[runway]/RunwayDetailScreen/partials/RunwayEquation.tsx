@@ -25,7 +25,7 @@ export const RunwayEquation = ({countdown, now}: RunwayEquationProps) => {
   const renderOperand = (label: string, valueText: string) => (
     <View style={styles.line}>
       <AppText color="onBrandMuted">{label}</AppText>
-      <AppText variant="figure" color="onBrand" isTabular>
+      <AppText variant="figure" color="onBrand" isTabular style={styles.value}>
         {valueText}
       </AppText>
     </View>
@@ -42,7 +42,7 @@ export const RunwayEquation = ({countdown, now}: RunwayEquationProps) => {
       )}
       <View style={[styles.line, styles.resultLine]}>
         <AppText color="onBrandMuted">{text.result}</AppText>
-        <AppText variant="display" color="accent">
+        <AppText variant="display" color="accent" style={styles.value}>
           {formatRunwayDays(getRemainingDays(countdown, now), decimalMark)}
         </AppText>
       </View>
@@ -59,6 +59,7 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  value: {marginLeft: 'auto'},
   resultLine: {
     marginTop: SPACING.xs,
     paddingTop: SPACING.md,
