@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {calculateChartLayout} from '@components/organisms/TimeChart/chartLayout';
 import {formatValueTicks} from '@components/organisms/TimeChart/tickLabels';
 import {addDays} from '@domain/calendar/day';
+import {findSliceAt} from '@domain/charts/slices';
 import {downsamplePoints, splitIntoSegments} from '@domain/charts/timePoints';
 import {listTimeTicks} from '@domain/charts/timeTicks';
 import {listValueTicks} from '@domain/charts/valueTicks';
@@ -103,4 +104,15 @@ test('downsampling keeps every peak and trough of a sawtooth', () => {
   expect(values.length).toBeLessThan(260);
   expect(values.filter(value => value === 60)).toHaveLength(120);
   expect(values.filter(value => value === 31)).toHaveLength(120);
+});
+
+test.each([
+  [1, -80, 50],
+  [80, 40, 50],
+  [-40, 80, 30],
+  [-1, -80, 20],
+])('the offset (%d, %d) lies in the slice of %d', (x, y, amount) => {
+  const slices = [{amount: 50}, {amount: 30}, {amount: 20}];
+
+  expect(findSliceAt(slices, x, y)).toEqual({amount});
 });

@@ -48,6 +48,7 @@ const trend = {
 };
 
 const breakdown = {
+  chart: 'Ring chart of the shares listed below',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   share: (percent: number) => (percent < 1 ? 'under 1%' : `${percent}%`),

@@ -50,7 +50,7 @@ export const BreakdownFigures = ({
     <>
       <Panel style={styles.card}>
         {header}
-        <DonutChart slices={slices}>
+        <DonutChart slices={slices} label={text.chart}>
           <AppText variant="caption" color="textMuted" isCentered>
             {totalLabel}
           </AppText>

@@ -43,7 +43,6 @@ export const SeriesShapes = memo(({series}: {series: PlotSeries}) => {
         />
       )}
       <Path
-        testID="chart-line"
         d={lines.map(buildLinePath).join('')}
         fill="none"
         stroke={color}

@@ -68,7 +68,7 @@ export const TrendCard = ({
             </AppText>
           )}
         </View>
-        {rangePicker}
+        {(hasPoints || line.hasInfiniteGap) && rangePicker}
       </View>
       {hasPoints ? (
         <TimeChart
