@@ -43,6 +43,8 @@ const createTenYearSteps = (now: number): Step[] => {
     );
   const steps: Step[] = [
     {at: getTime(0), do: 'account', name: 'Bank', balance: '3000'},
+    // Gives a provisional runway of thousands of days until the first update.
+    {at: getTime(1, 15), do: 'expense', account: 'Bank', amount: '20'},
   ];
   for (let index = 1; index <= MONTHLY_CHECK_IN_COUNT; index++) {
     const balance = 3000 + index * 70 + 1500 * Math.sin(index / 7);
