@@ -34,6 +34,8 @@ test.each([
   ['DETERDZENT ZA SUDJE LIMUN', 'household'],
   ['MLIJEKO ZA TIJELO', 'household'],
   ['PASTA ZA ZUBE', 'household'],
+  ['ZUBNA PASTA 75ML', 'household'],
+  ['FAIRY LIMUN 450ML', 'household'],
   ['LETER HIGJIENIKE', 'household'],
   ['BRUFEN TBL 400MG', 'health'],
   ['EURODIZEL', 'car'],

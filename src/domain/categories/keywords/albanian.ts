@@ -5,10 +5,12 @@ export const ALBANIAN_KEYWORDS: KeywordTable = {
   expense: {
     groceries: `ushqim* market- furr- qumesht* buk- vez- djath- gjiz- kos kosi
       gjalp- salc- mish- pule pula vic vici qengj- sallam- proshut- suxhuk- salcic-
-      peshk- vaj- miell- sheqer- krip- oriz- makaron- fasul- uthull- mjalt-
-      recel- frut- perim- moll- banan- portokall- limon- rrush- dardh- pjeshk-
-      shalqi- domat- patat- kastravec- speca qep- hudh* karot- laker lakra
-      spinaq- ullinj* uje uji leng- birr- vere raki cokollat- biskot- akullor-`,
+      peshk- vaj- miell- sheqer- krip- oriz- makaron- fasul- uthull- mjalt- recel-
+      frut- perim- moll- banan- portokall- limon- rrush- dardh- pjeshk- shalqi-
+      domat- patat- kastravec- speca qep- hudh* karot- laker lakra spinaq- ullinj*
+      uje uji leng- birr- vere raki cokollat- biskot- akullor- kerpudh-
+      sallate_jeshile kungull- patellxhan- miser bizel- thjerrez- luleshtrydh-
+      qershi- kumbull- arra bajam-`,
     housing: 'qira- qera- qirane qerane banes- apartament- hidraulik-',
     bills: `fatur- drita dritat energji- oshee ujesjelles* fatura_e_ujit ngrohj-
       internet- vodafone rimbushj- abonim- sigurim- siguracion-`,

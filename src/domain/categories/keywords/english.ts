@@ -4,12 +4,13 @@ export const ENGLISH_KEYWORDS: KeywordTable = {
   suffixes: 's es',
   expense: {
     groceries: `grocer* supermarket- market- food bakery butcher- milk bread egg-
-      cheese- butter yoghurt- yogurt- meat chicken beef pork ham bacon sausage-
-      fish tuna salmon rice pasta spaghetti flour sugar salt honey jam cereal-
-      oats fruit- vegetable- veg apple- banana- orange- lemon- tomato- potato-
-      onion- carrot- juice- cola pepsi fanta beer wine- chocolate- biscuit-
-      crisps chips snack- ketchup olive_oil mineral_water ice_cream nescafe
-      nutella coffee_beans`,
+      cheese- butter yoghurt- yogurt- meat chicken beef pork ham bacon sausage- fish
+      tuna salmon rice pasta spaghetti flour sugar salt honey jam cereal- oats
+      fruit- vegetable- veg apple- banana- orange- lemon- tomato- potato- onion-
+      carrot- juice- cola pepsi fanta beer wine- chocolate- biscuit- crisps chips
+      snack- ketchup olive_oil mineral_water ice_cream nescafe nutella coffee_beans
+      mozzarel* mortadel* avocado- kiwi- mushroom- lettuce cucumber- grapes
+      strawberries beans nuts almonds`,
     housing: 'housing rent landlord mortgage apartment- plumber electrician',
     bills: `bill- utility utilities electricity heating internet broadband wifi
       phone_bill gas_bill phone_plan subscription- insurance`,
@@ -26,8 +27,8 @@ export const ENGLISH_KEYWORDS: KeywordTable = {
       antibioti* probioti* bandage-`,
     household: `household cleaning cleaner- laundry detergent- soap- shampoo-
       toothpaste toothbrush- deodorant- bleach sponge- tissues nappies diapers
-      toilet_paper paper_towels bin_bags shower_gel bulb- batteries furniture
-      ikea ariel persil lenor domestos colgate nivea pampers`,
+      toilet_paper paper_towels bin_bags shower_gel bulb- batteries furniture ikea
+      ariel persil lenor domestos colgate nivea pampers fairy`,
     shopping: `shopping clothes clothing shoe- boots trainers sneakers jacket-
       coat- jeans trousers shirt- dress- socks laptop- headphones charger-
       electronics amazon zara`,
