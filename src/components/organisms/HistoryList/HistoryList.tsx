@@ -29,14 +29,25 @@ export const HistoryList = ({
   header,
   onClearFilter,
 }: HistoryListProps) => {
-  const accountCount = useAppStore(({accounts}) => accounts.length);
+  const accountIds = useAppStore(({accounts}) => accounts.map(({id}) => id));
   const {query, loadNextPage} = useHistoryPages(filter);
   const reversal = useReversal();
   const openRowRef = useRef<SwipeableMethods>(null);
 
   const {data} = query;
-  const showsAccount = accountCount > 1 && !data?.filter.accountId;
-  const lines = useMemo(() => data?.pages.flatMap(page => page.lines), [data]);
+  const showsAccount = accountIds.length > 1 && !data?.filter.accountId;
+  // After a restore, an unfocused list still holds lines of accounts that are gone.
+  const lines = useMemo(
+    () =>
+      data?.pages
+        .flatMap(page => page.lines)
+        .filter(
+          ({accountId, otherAccountId}) =>
+            accountIds.includes(accountId) &&
+            accountIds.includes(otherAccountId ?? accountId),
+        ),
+    [accountIds, data],
+  );
   const sections = useDaySections(lines);
 
   return (

@@ -54,7 +54,7 @@ export const history = {
   noMatch: 'Try another word or amount, or fewer filters.',
   clearFilters: 'Show everything',
   filters: {
-    search: 'Search notes, names, amounts',
+    search: 'Search words or amounts',
     chip: (title: string, value: string) => `${title}: ${value}`,
     account: 'Account',
     allAccounts: 'All accounts',
@@ -80,7 +80,7 @@ export const history = {
     title: (name: string) => `Reverse “${name}”?`,
     refusedTitle: 'This can’t be reversed yet',
     entryMessage: (amount: string) =>
-      `An opposite line cancels this ${amount}. Both stay in History, and neither counts in your figures.`,
+      `${amount} is cancelled by an opposite line. Both stay in History, and neither counts in your figures.`,
     updateMessage:
       'The balance you entered is withdrawn. It stays in History, but no longer counts in your figures.',
     namedParts: (amount: string) =>

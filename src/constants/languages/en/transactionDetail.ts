@@ -1,6 +1,6 @@
 export const transactionDetail = {
   title: 'Entry',
-  balanceTitle: 'Balance',
+  shortTitles: {balance: 'Balance', payment: 'Payment'},
   fall: 'Spent without an entry',
   explanations: {
     reversed:
@@ -19,16 +19,16 @@ export const transactionDetail = {
       'This sets what you owe on the loan. It never counts as spending.',
     rise: 'This is taken off your unexplained spending. If it was income or a transfer, add that with its real date.',
   },
+  openCorrection: 'See it as corrected',
   openAccount: 'Open the account',
   expected: 'The books expected',
   expectedOwed: 'The books said you owed',
-  adjustedBy: (amount: string) => `Includes ${amount} from entries made since`,
+  adjustedBy: (amount: string) => `${amount} of this was entered later`,
   stated: 'You entered',
   statedOwed: 'You said you owed',
   partsTitle: 'Where it went',
   sidesTitle: 'How the money moved',
-  from: 'From',
-  to: 'To',
+  balanceAfter: (amount: string) => `${amount} after this`,
   worldNames: {
     transfer: 'Fees and differences',
     interest: 'Interest',

@@ -19,7 +19,7 @@ import {Summary} from './partials/Summary';
 
 const TITLES = {
   ...strings.history.kinds,
-  balance: strings.transactionDetail.balanceTitle,
+  ...strings.transactionDetail.shortTitles,
 };
 
 export const TransactionDetailScreen = ({

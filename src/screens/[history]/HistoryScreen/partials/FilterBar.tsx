@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {getAccountIcon} from '@constants/icons/accountIcons';
 import {getCategoryIcon} from '@constants/icons/categoryIcons';
 import {TRANSACTION_ICONS} from '@constants/icons/transactionIcons';
@@ -21,7 +21,12 @@ export const FilterBar = ({filter, onChange}: FilterBarProps) => {
   const accounts = useAppStore(state => state.accounts);
   const categories = useAppStore(state => state.categories);
   return (
-    <View style={styles.bar}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.chips}>
       {accounts.length > 1 && (
         <FilterChip
           title={text.account}
@@ -63,17 +68,12 @@ export const FilterBar = ({filter, onChange}: FilterBarProps) => {
         value={filter.month}
         onChange={month => onChange({month})}
       />
-    </View>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
   // The chips' touch targets supply part of the spacing.
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    marginTop: -SPACING.sm,
-    marginBottom: -SPACING.md,
-  },
+  bar: {marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm},
+  chips: {gap: 6, paddingHorizontal: SPACING.lg},
 });

@@ -33,8 +33,8 @@ export const LinkRows = ({links, receiptId}: TransactionDetail) => {
               tint={tint}
               title={text.relations[relation]}
               subtitle={joinCaptions([
-                title,
                 context.formatAmount(line, true),
+                title,
                 formatShortDay(line.date, today),
               ])}
               onPress={() =>

@@ -7,13 +7,13 @@ import type {TransactionDetail} from '@db/queries/transactionDetail';
 import {useLineContext} from '@hooks/useLineContext';
 import {listSides} from '../listSides';
 
-const {history} = strings;
+const {history, transactionDetail: text} = strings;
 
 export const SideRows = (detail: TransactionDetail) => {
   const context = useLineContext();
   return (
     <>
-      <SectionTitle title={strings.transactionDetail.sidesTitle} />
+      <SectionTitle title={text.sidesTitle} />
       <RowGroup>
         {listSides(detail, context).map(
           ({icon, tint, title, money, balance}, index) => (
@@ -23,7 +23,7 @@ export const SideRows = (detail: TransactionDetail) => {
               tint={tint}
               title={money.amount < 0 ? history.from(title) : history.to(title)}
               subtitle={
-                balance && history.balanceAfter(context.formatAmount(balance))
+                balance && text.balanceAfter(context.formatAmount(balance))
               }
               trailing={
                 <Amount money={{...money, amount: Math.abs(money.amount)}} />

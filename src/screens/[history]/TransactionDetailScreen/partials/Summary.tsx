@@ -42,7 +42,7 @@ const getExplanation = (line: HistoryLine, accounts: readonly Account[]) => {
 };
 
 /** The amount, and what it means where that is not obvious. */
-export const Summary = ({line}: TransactionDetail) => {
+export const Summary = ({line, links}: TransactionDetail) => {
   const navigation = useAppNavigation();
   const context = useLineContext();
   const {accounts} = context;
@@ -52,6 +52,7 @@ export const Summary = ({line}: TransactionDetail) => {
       ? {...line, amount: line.difference, wasOpening: false}
       : line;
   const explanation = getExplanation(line, accounts);
+  const correction = links.find(({relation}) => relation === 'correction');
   const archivedAccount = findArchivedAccount(line, accounts);
   return (
     <>
@@ -70,7 +71,20 @@ export const Summary = ({line}: TransactionDetail) => {
           )
         }
       />
-      {explanation && <Notice message={explanation} />}
+      {explanation && (
+        <Notice
+          message={explanation}
+          action={
+            correction && {
+              label: text.openCorrection,
+              onPress: () =>
+                navigation.replace('TransactionDetail', {
+                  transactionId: correction.line.transactionId,
+                }),
+            }
+          }
+        />
+      )}
       {archivedAccount && (
         <Notice
           tone="warning"
