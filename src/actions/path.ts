@@ -30,16 +30,6 @@ const updatePathProgress = (
     }
   });
 
-/**
- * Stores the valid parts of `value` as the whole progress; undefined resets it.
- * It can be called while holding `writeMutex`.
- */
-export const replacePathProgress = (
-  runtime: Runtime,
-  value: unknown,
-): Promise<void> =>
-  updatePathProgress(runtime, () => pathProgressSchema.parse(value));
-
 /** Completes the step that `activity` belongs to, if there is one. */
 export const advancePath = async (
   runtime: Runtime,

@@ -112,20 +112,24 @@ export const requestReminderPermission = async (
   runtime: Runtime,
 ): Promise<void> => {
   const {reminderMutex, services, store} = runtime;
-  await reminderMutex
+  const wasRequested = await reminderMutex
     .runExclusive(async () => {
       const state = await readReminderState(runtime);
       const {areRemindersEnabled} = store.getState().settings;
-      if (areRemindersEnabled && !state.hasRequestedPermission) {
-        await services.notifier.requestPermission();
-        await writeReminderState(runtime, {
-          ...state,
-          hasRequestedPermission: true,
-        });
+      if (!areRemindersEnabled || state.hasRequestedPermission) {
+        return false;
       }
+      await services.notifier.requestPermission();
+      await writeReminderState(runtime, {
+        ...state,
+        hasRequestedPermission: true,
+      });
+      return true;
     })
-    .catch(() => {});
-  await syncReminders(runtime);
+    .catch(() => false);
+  if (wasRequested) {
+    await syncReminders(runtime);
+  }
 };
 
 export const dismissReminder = async (

@@ -256,6 +256,14 @@ describe('permission', () => {
     expect(requestSpy).toHaveBeenCalledTimes(1);
   });
 
+  test('granting it fills the schedule', async () => {
+    const {runtime, notifier} = await setUpReminders();
+
+    await requestReminderPermission(runtime);
+
+    expect(await notifier.listScheduled()).toHaveLength(2);
+  });
+
   test('it is not requested while reminders are off', async () => {
     const {runtime, notifier} = await setUpReminders('denied');
     const requestSpy = jest.spyOn(notifier, 'requestPermission');

@@ -12,7 +12,7 @@ import {getPeriodLastDay} from './period';
 import type {Streak} from './streak';
 
 /** Android holds 50 pending notifications, and iOS 64. */
-export const MAX_UPCOMING_COUNT = 40;
+const MAX_UPCOMING_COUNT = 40;
 const WARRANTY_NOTICE_DAYS = 30;
 const MIN_STALE_INTERVAL_DAYS = 7;
 

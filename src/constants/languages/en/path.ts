@@ -71,7 +71,7 @@ const steps: Record<StepKey, StepText> = {
   },
   inflation: {
     title: 'Track your own inflation',
-    reason: 'Pick a product you buy often, and every scan updates its price.',
+    reason: 'Pick a product you buy often, then scan or type its prices.',
   },
 };
 
@@ -161,7 +161,7 @@ export const path = {
   masteryRule:
     'A step is mastered once you do it on your own, without the card.',
   nextBadge: 'Next',
-  postponedBadge: 'Put off',
+  postponedState: 'Put off for now',
   resume: 'Resume',
   resumed: 'Back on your path',
   assistedDetail: 'Done with help. Do it once on your own to master it.',

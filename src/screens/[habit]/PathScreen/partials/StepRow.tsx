@@ -73,7 +73,7 @@ export const StepRow = ({
       <ListRow
         {...rowProps}
         tint="grey"
-        badge={<Badge label={text.postponedBadge} />}
+        subtitle={text.postponedState}
         trailing={
           <AppText variant="label" color="link">
             {text.resume}

@@ -59,7 +59,7 @@ export const ShareCard = ({
               {text.countCaption(receiptCount)}
             </AppText>
           </View>
-          <ReceiptDrawing width={124} />
+          <ReceiptDrawing />
         </View>
         <View style={styles.streak}>
           <View style={styles.streakLine}>
