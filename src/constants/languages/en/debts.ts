@@ -30,7 +30,7 @@ export const debts = {
     beyondHorizon: '100+ years',
     atThisPayment: 'at this payment',
     belowInterest:
-      'The payment doesn’t get past the interest, so it never clears this loan.',
+      'The payment is no more than the interest, so it never clears this loan.',
     totalInterest: (amount: string) => `${amount} of interest still to come.`,
   },
   loanCaption: (apr: string, accountName: string) =>
