@@ -43,9 +43,16 @@ export const useTrendLine = (
     const bucketSize = Math.ceil(trendPoints.length / MAX_BUCKET_COUNT);
     const segments = splitIntoSegments(trendPoints, ({amount, dayCount}) =>
       currency ? amount * lensRate : dayCount,
-    ).map(segment => downsamplePoints(segment, bucketSize));
+    );
     const series: TimeSeries[] = [
-      {key: 'runway', tint: 'green', segments, hasArea: true},
+      {
+        key: 'runway',
+        tint: 'green',
+        segments: segments.map(segment =>
+          downsamplePoints(segment, bucketSize),
+        ),
+        hasArea: true,
+      },
     ];
     const hasGap = (dayCount: number | null) =>
       !currency && trendPoints.some(point => point.dayCount === dayCount);
