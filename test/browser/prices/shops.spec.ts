@@ -8,9 +8,10 @@ test('shops are ranked by index, with the gaps in each basket', async ({
 
   await app.openTab('Receipts', 'Shops');
 
+  // The mean of 8.40 ÷ 9.70, 1.00 ÷ 1.10 and 1.90 ÷ 1.70 is 0.96.
   await expect(page.getByTestId('shop-index')).toHaveText([
-    /Market Lipa.*97/,
-    /Super Bor.*103/,
+    /Market Lipa.*96/,
+    /Super Bor.*104/,
   ]);
   await expect(page.getByTestId('shop-basket')).toHaveText([
     /5 of 6 products/,
@@ -30,7 +31,7 @@ test('a shop lists its cheaper and dearer products', async ({app, page}) => {
   ]);
 
   await page.getByRole('radio', {name: 'Dearer'}).click();
-  await expect(rows).toHaveText([/Banane.*13% dearer/]);
+  await expect(rows).toHaveText([/Banane.*12% dearer/]);
 });
 
 test('with one shop, the tab says what unlocks it', async ({app}) => {

@@ -17,7 +17,9 @@ export const inflation = {
   tracked: 'Tracked products',
   trackedFigure: 'On what you track',
   trackedCoverage: (trendCount: number, productCount: number) =>
-    `From ${trendCount} of ${formatCount(productCount, 'product')}, each counting equally.`,
+    productCount === 1
+      ? 'From the one product that you track.'
+      : `From ${trendCount} of ${formatCount(productCount, 'product')}, each counting equally.`,
   noTrackedTitle: 'Watch what matters to you',
   noTracked:
     'Pick a few products for a figure of their own. Scans keep their prices fresh, and you can type in the rest.',
