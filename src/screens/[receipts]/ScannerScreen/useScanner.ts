@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {createDraft} from '@actions/receipts/drafts';
+import {createDraft, discardDraft} from '@actions/receipts/drafts';
 import {attachPhoto} from '@actions/receipts/editReceipt';
 import {strings} from '@constants/languages';
 import {findReceiptLink} from '@domain/receipts/link';
@@ -54,14 +54,22 @@ export const useScanner = ({
   const storePhoto = (getUri: () => Promise<string | undefined>) =>
     runAction(async () => {
       const uri = await getUri();
-      if (uri && receiptId) {
+      if (!uri) {
+        return;
+      }
+      // The user can leave while a photo is taken and copied, hence the focus checks.
+      if (receiptId) {
         await attachPhoto(runtime, receiptId, uri);
-        navigation.goBack();
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
         return {message: strings.receipts.detail.photoSaved};
       }
-      if (uri) {
-        const draftId = await createDraft(runtime, {source: 'photo', uri});
+      const draftId = await createDraft(runtime, {source: 'photo', uri});
+      if (navigation.isFocused()) {
         navigation.replace('ReceiptEditor', {receiptId: draftId});
+      } else {
+        await discardDraft(runtime, draftId);
       }
     });
 

@@ -1,12 +1,16 @@
 import {strings} from '@constants/languages';
 import {countDaysBetween, type Day} from '@domain/calendar/day';
 import {getWarrantyReminderDay} from '@domain/habit/reminders';
+import type {AppState} from '@store/appStore';
 import {formatDay} from '@utils/formatDate';
 
 const text = strings.receipts.warranty;
 
-/** `outlook` is the reminder's day or, once that has passed, the days left. */
-export const describeWarranty = (warrantyUntil: Day, today: Day) => {
+/** `outlook` is the reminder's day or, with no reminder ahead, the days left. */
+export const describeWarranty = (
+  warrantyUntil: Day,
+  {today, settings}: AppState,
+) => {
   const endText = formatDay(warrantyUntil, today);
   if (warrantyUntil < today) {
     return {end: text.ended(endText), outlook: text.noReminder};
@@ -15,7 +19,7 @@ export const describeWarranty = (warrantyUntil: Day, today: Day) => {
   return {
     end: text.until(endText),
     outlook:
-      reminderDay > today
+      settings.areRemindersEnabled && reminderDay > today
         ? text.reminderOn(formatDay(reminderDay, today))
         : text.daysLeft(countDaysBetween(today, warrantyUntil)),
   };

@@ -28,10 +28,10 @@ export const ReceiptRows = ({
   const navigation = useAppNavigation();
   const shareFile = useShareFile();
   const {runAction} = useAction();
-  const today = useAppStore(state => state.today);
   const {id: receiptId, officialUrl, pdfPath, warrantyUntil} = receipt;
-  const warranty =
-    warrantyUntil === null ? null : describeWarranty(warrantyUntil, today);
+  const warranty = useAppStore(state =>
+    warrantyUntil === null ? null : describeWarranty(warrantyUntil, state),
+  );
   const editWarranty = () => navigation.navigate('WarrantyEditor', {receiptId});
   const removeWarranty = () =>
     runAction(async () => {

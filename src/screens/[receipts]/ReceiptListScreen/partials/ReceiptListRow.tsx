@@ -1,17 +1,13 @@
-import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {faReceipt} from '@fortawesome/free-solid-svg-icons/faReceipt';
 import {faStore} from '@fortawesome/free-solid-svg-icons/faStore';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {AppText} from '@components/atoms/AppText';
-import {Icon} from '@components/atoms/Icon';
-import {Touchable} from '@components/atoms/Touchable';
+import {StyleSheet} from 'react-native';
 import {Amount} from '@components/molecules/Amount';
 import {ListRow} from '@components/molecules/ListRow';
 import {SERIES_TINTS} from '@constants/colors/colors';
 import type {TintedIcon} from '@constants/icons/tintedIcon';
 import {strings} from '@constants/languages';
-import {SPACING} from '@constants/theme/metrics';
+import {MIN_TOUCH_SIZE} from '@constants/theme/metrics';
 import {sumBy} from '@domain/collections';
 import type {ListedReceipt} from '@domain/receipts/receiptList';
 import {useAppNavigation} from '@hooks/useAppNavigation';
@@ -63,45 +59,21 @@ export const ReceiptListRow = memo(({row}: {row: ReceiptRow}) => {
       subtitle={joinCaptions([timeText, receipt.matchedProduct])}
     />
   ) : (
-    <Touchable
-      onPress={receiptProps.onPress}
+    <ListRow
+      {...receiptProps}
+      title={timeText}
+      subtitle={receipt.matchedProduct}
       accessibilityHint={shopProps.title}
-      style={styles.nestedRow}>
-      <View style={styles.nestedTexts}>
-        <AppText variant="label">{timeText}</AppText>
-        {receiptProps.badge}
-        {receipt.matchedProduct !== null && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {receipt.matchedProduct}
-          </AppText>
-        )}
-      </View>
-      {money && (
-        <Amount
-          money={money}
-          layout="inline"
-          variant="caption"
-          color="textMuted"
-        />
-      )}
-      <Icon icon={faChevronRight} color="textMuted" size={11} />
-    </Touchable>
+      trailing={money ? <Amount money={money} variant="body" /> : undefined}
+      style={styles.nestedRow}
+    />
   );
 });
 
 const styles = StyleSheet.create({
   nestedRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
+    minHeight: MIN_TOUCH_SIZE,
     paddingLeft: NESTED_INDENT,
-    paddingVertical: SPACING.xs,
-  },
-  nestedTexts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
+    paddingVertical: 6,
   },
 });

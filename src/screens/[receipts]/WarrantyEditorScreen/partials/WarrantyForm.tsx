@@ -30,7 +30,6 @@ export const WarrantyForm = ({
   onPhotoNeeded(): void;
 }) => {
   const runtime = useRuntime();
-  const today = useAppStore(state => state.today);
   const [isNew] = useState(receipt.warrantyUntil === null);
   const hasFile = receipt.imagePath !== null || receipt.pdfPath !== null;
   const form = useSchemaForm(createWarrantySchema, {
@@ -39,7 +38,7 @@ export const WarrantyForm = ({
       receipt.warrantyUntil ?? addMonths(receipt.date, DEFAULT_MONTH_COUNT),
   });
   const endDay = useWatch({control: form.control, name: 'warrantyUntil'});
-  const {end, outlook} = describeWarranty(endDay, today);
+  const {end, outlook} = useAppStore(state => describeWarranty(endDay, state));
   return (
     <FormPage
       title={text.title}
