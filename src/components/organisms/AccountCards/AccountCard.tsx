@@ -16,6 +16,8 @@ interface AccountCardProps {
   onPress(): void;
 }
 
+export const ACCOUNT_CARD_WIDTH = 150;
+
 const text = strings.accounts;
 
 export const AccountCard = ({
@@ -55,7 +57,7 @@ export const AccountCard = ({
 
 const useStyles = createStylesHook(colors => ({
   card: {
-    width: 150,
+    width: ACCOUNT_CARD_WIDTH,
     padding: SPACING.lg - 2,
     borderWidth: 2,
     borderColor: 'transparent',

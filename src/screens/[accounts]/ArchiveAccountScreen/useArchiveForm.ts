@@ -31,6 +31,7 @@ export const useArchiveForm = ({
   const runtime = useRuntime();
   const {currency} = account;
   const suggestedAccount =
+    otherAccounts.find(({id}) => id === account.loan?.payingAccountId) ??
     otherAccounts.find(candidate => candidate.currency === currency) ??
     otherAccounts[0]!;
   const form = useSchemaForm(createArchiveSchema, {
