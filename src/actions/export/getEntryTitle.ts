@@ -7,4 +7,4 @@ export const getEntryTitle = ({
 }: ExportedEntry): string =>
   kind === 'balance' && counterpart === 'opening'
     ? strings.dataExport.opening
-    : strings.dataExport.kinds[kind];
+    : strings.history.kinds[kind];

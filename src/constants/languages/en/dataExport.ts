@@ -30,16 +30,6 @@ export const dataExport = {
   opening: 'Starting balance',
   namedPart: 'Named part',
   unexplained: 'Unexplained',
-  kinds: {
-    income: 'Income',
-    expense: 'Expense',
-    refund: 'Refund',
-    transfer: 'Transfer',
-    payment: 'Loan payment',
-    balance: 'Balance update',
-    adjustment: 'Adjustment',
-    reversal: 'Reversal',
-  },
   ledgerColumns: {
     date: 'Date',
     transactionId: 'Entry',
