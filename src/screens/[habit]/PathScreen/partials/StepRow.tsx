@@ -73,7 +73,7 @@ export const StepRow = ({
       <ListRow
         {...rowProps}
         tint="grey"
-        subtitle={text.postponedState}
+        subtitle={lock ? rowProps.subtitle : text.postponedState}
         trailing={
           <AppText variant="label" color="link">
             {text.resume}
