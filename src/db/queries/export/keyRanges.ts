@@ -12,7 +12,7 @@ export interface KeyRangeSource {
   condition?: string;
 }
 
-const ROWS_PER_RANGE = 500;
+const ROWS_PER_RANGE = 200;
 // It sorts before every day and every id.
 const INITIAL_KEY = 0;
 
