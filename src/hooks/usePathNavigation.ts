@@ -3,12 +3,12 @@ import {use} from 'react';
 import {endAssistance, startAssistance} from '@actions/path';
 import {strings} from '@constants/languages';
 import {ToastContext} from '@context/ToastContext';
-import {addMonths} from '@domain/calendar/day';
 import {
   getPathStep,
   type PathStep,
   type StepKey,
 } from '@domain/habit/pathSteps';
+import {getEarlierBalanceDay} from '@domain/runway/firstRunway';
 import {
   getAccountsRoute,
   getInsightsRoute,
@@ -73,7 +73,7 @@ export const usePathNavigation = () => {
     openEarlierBalance: () => {
       assistUntilExit(getPathStep('balance'));
       navigation.navigate('UpdateBalance', {
-        date: addMonths(runtime.store.getState().today, -1),
+        date: getEarlierBalanceDay(runtime.store.getState().today),
       });
     },
   };
