@@ -2,6 +2,7 @@ import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import type {PropsWithChildren} from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   useWindowDimensions,
   View,
@@ -14,6 +15,7 @@ import {IconButton} from '@components/atoms/IconButton';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
 import {createStylesHook, useColors} from '@hooks/useColors';
+import {useCloseOnBlur} from './useCloseOnBlur';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -44,13 +46,17 @@ export const Sheet = ({
   const bottomPadding = {
     paddingBottom: insets.bottom + (hasList ? 0 : SPACING.lg),
   };
+  // `onModalHide` precedes the native dismissal, which Android does not report.
+  const hiddenProps =
+    Platform.OS === 'ios' ? {onDismiss: onHidden} : {onModalHide: onHidden};
+  useCloseOnBlur(isOpen, onClose);
   return (
     <Modal
       aria-label={title}
       isVisible={isOpen}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...hiddenProps}
       backdropColor={colors.scrim}
       backdropOpacity={0.6}
       animationInTiming={durationMs}
