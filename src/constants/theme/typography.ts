@@ -28,4 +28,7 @@ export const TEXT_STYLES = {
   small: createTextStyle('semiBold', 11, 15),
 };
 
+/** Headlines are large already; scaling them as far as body text would clip them. */
+export const MAX_HEADLINE_SCALE = 1.2;
+
 export type TextVariant = keyof typeof TEXT_STYLES;

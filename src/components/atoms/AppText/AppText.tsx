@@ -1,6 +1,10 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import type {ColorName} from '@constants/colors/colors';
-import {TEXT_STYLES, type TextVariant} from '@constants/theme/typography';
+import {
+  MAX_HEADLINE_SCALE,
+  TEXT_STYLES,
+  type TextVariant,
+} from '@constants/theme/typography';
 import {useColors} from '@hooks/useColors';
 
 export interface AppTextProps extends TextProps {
@@ -11,7 +15,6 @@ export interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-// Headlines are large already; scaling them as far as body text would clip them.
 const LARGE_FONT_SIZE = 20;
 
 export const AppText = ({
@@ -26,7 +29,7 @@ export const AppText = ({
   const isLarge = TEXT_STYLES[variant].fontSize > LARGE_FONT_SIZE;
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? 1.2 : 2}
+      maxFontSizeMultiplier={isLarge ? MAX_HEADLINE_SCALE : 2}
       style={[
         styles[variant],
         {color: colors[color]},

@@ -2,13 +2,13 @@ import {faBarsStaggered} from '@fortawesome/free-solid-svg-icons/faBarsStaggered
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {DrawerStatusContext} from '@react-navigation/drawer';
 import {DrawerActions} from '@react-navigation/native';
-import {use, type ReactNode} from 'react';
+import {use, useState, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {IconButton} from '@components/atoms/IconButton';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
-import {TEXT_STYLES} from '@constants/theme/typography';
+import {MAX_HEADLINE_SCALE, TEXT_STYLES} from '@constants/theme/typography';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {RunwayPill} from '../RunwayPill';
 
@@ -19,18 +19,19 @@ export interface PageHeaderProps {
   trailing?: ReactNode;
 }
 
-/** The approximate width of the leading button, the pill and the gaps. */
-const CONTROLS_WIDTH = 175;
-const LETTER_WIDTH_RATIO = 0.53;
+/** The width of the leading button, a short pill and the gaps, until the titles are measured. */
+const ESTIMATED_CONTROLS_WIDTH = 175;
+/** The mean width of an extra-bold letter in Inter, as a fraction of the font size. */
+const LETTER_WIDTH_RATIO = 0.58;
+const MIN_LEAD_SUBTITLE_WIDTH = 180;
 
 const getTitleVariant = (
   title: string,
-  windowWidth: number,
+  availableWidth: number,
   isTopLevel: boolean,
 ) => {
   const variants = ['display', 'title', 'figure'] as const;
-  const maxFontSize =
-    (windowWidth - CONTROLS_WIDTH) / (title.length * LETTER_WIDTH_RATIO);
+  const maxFontSize = availableWidth / (title.length * LETTER_WIDTH_RATIO);
   return (
     variants
       .slice(isTopLevel ? 0 : 1)
@@ -46,7 +47,11 @@ export const PageHeader = ({
   trailing = <RunwayPill />,
 }: PageHeaderProps) => {
   const navigation = useAppNavigation();
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
+  const [titlesWidth, setTitlesWidth] = useState(
+    width - ESTIMATED_CONTROLS_WIDTH,
+  );
+  const availableWidth = titlesWidth / Math.min(fontScale, MAX_HEADLINE_SCALE);
   const isTopLevel = use(DrawerStatusContext) !== undefined;
   return (
     <View style={styles.header}>
@@ -66,16 +71,26 @@ export const PageHeader = ({
           onPress={navigation.goBack}
         />
       )}
-      <View style={styles.titles}>
+      <View
+        // A hidden screen reports a width of zero.
+        onLayout={({nativeEvent}) =>
+          setTitlesWidth(nativeEvent.layout.width || titlesWidth)
+        }
+        style={styles.titles}>
         <AppText
           role="heading"
-          variant={getTitleVariant(title, width, isTopLevel)}
+          variant={getTitleVariant(title, availableWidth, isTopLevel)}
+          maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
           numberOfLines={2}>
           {title}
         </AppText>
         {subtitle ? (
           <AppText
-            variant={isTopLevel && width > 360 ? 'lead' : 'body'}
+            variant={
+              isTopLevel && availableWidth >= MIN_LEAD_SUBTITLE_WIDTH
+                ? 'lead'
+                : 'body'
+            }
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}>
             {subtitle}
