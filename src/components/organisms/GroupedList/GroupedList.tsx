@@ -36,6 +36,7 @@ export const GroupedList = <Item,>({
   const styles = useStyles();
   return (
     <SectionList<Item, ListSection<Item>>
+      testID="page-body"
       sections={sections}
       keyExtractor={getKey}
       contentContainerStyle={useContentPadding()}

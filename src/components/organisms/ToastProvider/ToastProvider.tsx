@@ -7,17 +7,23 @@ import {IconButton} from '@components/atoms/IconButton';
 import {TextLink} from '@components/atoms/TextLink';
 import {strings} from '@constants/languages';
 import {RADIUS, SPACING} from '@constants/theme/metrics';
+import {FooterHeightContext} from '@context/FooterHeightContext';
 import {ToastContext, type Toast} from '@context/ToastContext';
 import {createStylesHook} from '@hooks/useColors';
 
 const TOAST_DURATION_MS = 6000;
-/** Clears the raised plus button and a form's save button. */
-const BOTTOM_OFFSET = 116;
+/** Clears the tab bar and its raised plus button. */
+const MIN_BOTTOM_OFFSET = 116;
 
 export const ToastProvider = ({children}: PropsWithChildren) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottom = Math.max(
+    insets.bottom + MIN_BOTTOM_OFFSET,
+    footerHeight + SPACING.sm,
+  );
 
   useEffect(() => {
     if (!toast) {
@@ -34,15 +40,13 @@ export const ToastProvider = ({children}: PropsWithChildren) => {
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <FooterHeightContext value={setFooterHeight}>
+        {children}
+      </FooterHeightContext>
       {toast && (
         <View
           role={toast.isError ? 'alert' : 'status'}
-          style={[
-            styles.toast,
-            toast.isError && styles.errorToast,
-            {bottom: insets.bottom + BOTTOM_OFFSET},
-          ]}>
+          style={[styles.toast, toast.isError && styles.errorToast, {bottom}]}>
           <View style={styles.texts}>
             <AppText variant="strong" color="onBrand">
               {toast.message}

@@ -7,6 +7,7 @@ import {
 } from '@components/molecules/PageHeader';
 import {SPACING} from '@constants/theme/metrics';
 import {createStylesHook} from '@hooks/useColors';
+import {PageFooter} from './PageFooter';
 
 export interface PageProps extends PageHeaderProps, PropsWithChildren {
   /** Pinned to the bottom, above the keyboard. */
@@ -17,20 +18,17 @@ export interface PageProps extends PageHeaderProps, PropsWithChildren {
 export const Page = ({children, footer, ...headerProps}: PageProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, SPACING.lg);
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the footer needs no inset above it.
+      keyboardVerticalOffset={footer ? SPACING.lg - paddingBottom : 0}
       style={[styles.page, {paddingTop: insets.top}]}>
       <PageHeader {...headerProps} />
       <View style={styles.body}>{children}</View>
       {footer ? (
-        <View
-          style={[
-            styles.footer,
-            {paddingBottom: Math.max(insets.bottom, SPACING.lg)},
-          ]}>
-          {footer}
-        </View>
+        <PageFooter style={{paddingBottom}}>{footer}</PageFooter>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -39,9 +37,4 @@ export const Page = ({children, footer, ...headerProps}: PageProps) => {
 const useStyles = createStylesHook(colors => ({
   page: {flex: 1, backgroundColor: colors.background},
   body: {flex: 1},
-  footer: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-  },
 }));

@@ -6,6 +6,7 @@ import {useContentPadding} from '@hooks/useContentPadding';
 /** A scrolling page body that spaces its children evenly. */
 export const PageScroll = ({children}: PropsWithChildren) => (
   <ScrollView
+    testID="page-body"
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={[styles.content, useContentPadding()]}>
     {children}
