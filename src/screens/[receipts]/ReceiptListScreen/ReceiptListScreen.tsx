@@ -4,6 +4,7 @@ import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '@components/atoms/Chip';
+import {SplitRow} from '@components/atoms/SplitRow';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {QueryBoundary} from '@components/molecules/QueryBoundary';
@@ -65,7 +66,7 @@ export const ReceiptListScreen = () => {
             value={searchText}
             onChange={setSearchText}
           />
-          <View style={styles.filters}>
+          <SplitRow>
             <ChipGroup
               label={text.filter}
               options={SCOPE_OPTIONS}
@@ -77,7 +78,7 @@ export const ReceiptListScreen = () => {
               label={text.scanShort}
               onPress={openScanner}
             />
-          </View>
+          </SplitRow>
           <QueryBoundary query={query}>
             {page =>
               page.receipts.length === 0 && (
@@ -93,9 +94,4 @@ export const ReceiptListScreen = () => {
 
 const styles = StyleSheet.create({
   header: {gap: SPACING.xs},
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
 });

@@ -1,7 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Badge} from '@components/atoms/Badge';
 import {Panel} from '@components/atoms/Panel';
+import {SplitRow} from '@components/atoms/SplitRow';
 import {Amount} from '@components/molecules/Amount';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
@@ -23,12 +24,12 @@ export const BalanceCard = ({account}: {account: Account}) => {
   const isForeign = lens === 'days' && homeMoney.currency !== account.currency;
   return (
     <Panel tone="brand" accessible testID="account-balance" style={styles.card}>
-      <View style={styles.line}>
+      <SplitRow>
         <AppText color="onBrandMuted">
           {isOwed ? text.owed : text.balance}
         </AppText>
         {!account.isInRunway && <Badge tone="brand" label={text.notInRunway} />}
-      </View>
+      </SplitRow>
       <Amount
         money={toShownMoney({
           amount: account.balance,
@@ -39,7 +40,7 @@ export const BalanceCard = ({account}: {account: Account}) => {
         color="accent"
         worthColor="onBrand"
       />
-      <View style={styles.line}>
+      <SplitRow>
         <AppText variant="caption" color="onBrandMuted">
           {`${strings.accounts.updated} ${updateAgeText}`}
         </AppText>
@@ -48,18 +49,11 @@ export const BalanceCard = ({account}: {account: Account}) => {
             {text.homeWorth(formatAmount(toShownMoney(homeMoney)))}
           </AppText>
         )}
-      </View>
+      </SplitRow>
     </Panel>
   );
 };
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, padding: SPACING.xl},
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
 });

@@ -1,6 +1,7 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Panel} from '@components/atoms/Panel';
+import {SplitRow} from '@components/atoms/SplitRow';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
 import type {ProductDetail} from '@db/queries/prices/productDetail';
@@ -18,7 +19,7 @@ export const PriceCard = ({detail}: {detail: ProductDetail}) => {
   const hasPrices = records.length > 0;
   return (
     <Panel style={styles.card}>
-      <View style={styles.titleLine}>
+      <SplitRow>
         <AppText role="heading" variant="button">
           {strings.prices.pricePerUnit[product.unit]}
         </AppText>
@@ -30,7 +31,7 @@ export const PriceCard = ({detail}: {detail: ProductDetail}) => {
             {formatTrend(trend, decimalMark)}
           </AppText>
         )}
-      </View>
+      </SplitRow>
       {hasPrices && <PriceChart detail={detail} />}
       {trend?.isEarly && (
         <AppText variant="caption" color="textMuted">
@@ -48,11 +49,4 @@ export const PriceCard = ({detail}: {detail: ProductDetail}) => {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm},
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
 });

@@ -4,6 +4,7 @@ import {AppText} from '@components/atoms/AppText';
 import {Badge} from '@components/atoms/Badge';
 import {Button} from '@components/atoms/Button';
 import {Panel} from '@components/atoms/Panel';
+import {SplitRow} from '@components/atoms/SplitRow';
 import {ListRow} from '@components/molecules/ListRow';
 import {strings} from '@constants/languages';
 import {MIN_TOUCH_SIZE, SPACING} from '@constants/theme/metrics';
@@ -39,12 +40,12 @@ export const MatchCard = () => {
   const {source, target, matchId, matchCount} = match;
   return (
     <Panel testID="likely-match">
-      <View style={styles.titleLine}>
+      <SplitRow>
         <AppText role="heading" variant="heading">
           {text.title}
         </AppText>
         {matchCount > 1 && <Badge label={text.remaining(matchCount)} />}
-      </View>
+      </SplitRow>
       <AppText variant="caption" color="textMuted">
         {text.reason}
       </AppText>
@@ -70,12 +71,6 @@ export const MatchCard = () => {
 };
 
 const styles = StyleSheet.create({
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

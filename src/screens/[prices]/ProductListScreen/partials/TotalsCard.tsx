@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Panel} from '@components/atoms/Panel';
+import {SplitRow} from '@components/atoms/SplitRow';
 import {Amount} from '@components/molecules/Amount';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
@@ -23,14 +24,14 @@ interface TotalsCardProps {
 const UnitLine = ({quantity, spent, unit, currency}: UnitTotals) => {
   const {formatAmount, decimalMark} = useLens();
   return (
-    <View style={styles.line}>
+    <SplitRow>
       <AppText variant="strong" color="onBrand">
         {formatTotalQuantity(quantity, unit, decimalMark)}
       </AppText>
       <AppText color="onBrandMuted" isTabular>
         {`${formatAmount(toMoney(spent / quantity, currency))} ${strings.prices.perUnit[unit]}`}
       </AppText>
-    </View>
+    </SplitRow>
   );
 };
 
@@ -70,10 +71,4 @@ export const TotalsCard = ({totals, period, isCompact}: TotalsCardProps) => (
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs},
   unitLines: {gap: 2, marginTop: SPACING.sm},
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
 });

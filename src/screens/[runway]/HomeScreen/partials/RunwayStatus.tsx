@@ -1,7 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
+import {SplitRow} from '@components/atoms/SplitRow';
 import {strings} from '@constants/languages';
-import {SPACING} from '@constants/theme/metrics';
 import {toDay} from '@domain/calendar/day';
 import {
   getRemainingDays,
@@ -36,23 +35,13 @@ export const RunwayStatus = ({now}: {now: number}) => {
   }
   const runOutTime = getRunOutTime(countdown);
   return (
-    <View style={styles.line}>
+    <SplitRow>
       <CountdownClock countdown={countdown} />
       <AppText variant="caption" color="onBrandMuted">
         {runOutTime !== null &&
           `${text.until(formatShortDay(toDay(runOutTime), toDay(now)))} · `}
         {text.perDay(formatAmount(toHomeMoney(countdown.burnPerDay)))}
       </AppText>
-    </View>
+    </SplitRow>
   );
 };
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
-});

@@ -1,6 +1,6 @@
-import {View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Panel} from '@components/atoms/Panel';
+import {SplitRow} from '@components/atoms/SplitRow';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
 import {
@@ -23,12 +23,12 @@ export const RunwayEquation = ({countdown, now}: RunwayEquationProps) => {
   const styles = useStyles();
   const {decimalMark, formatAmount, toHomeMoney} = useLens();
   const renderOperand = (label: string, valueText: string) => (
-    <View style={styles.line}>
+    <SplitRow>
       <AppText color="onBrandMuted">{label}</AppText>
       <AppText variant="figure" color="onBrand" isTabular style={styles.value}>
         {valueText}
       </AppText>
-    </View>
+    </SplitRow>
   );
   return (
     <Panel tone="brand" accessible testID="runway-equation" style={styles.card}>
@@ -40,25 +40,18 @@ export const RunwayEquation = ({countdown, now}: RunwayEquationProps) => {
         text.burn,
         `÷ ${formatAmount(toHomeMoney(Math.max(0, countdown.burnPerDay)))}`,
       )}
-      <View style={[styles.line, styles.resultLine]}>
+      <SplitRow style={styles.resultLine}>
         <AppText color="onBrandMuted">{text.result}</AppText>
         <AppText variant="display" color="accent" style={styles.value}>
           {formatRunwayDays(getRemainingDays(countdown, now), decimalMark)}
         </AppText>
-      </View>
+      </SplitRow>
     </Panel>
   );
 };
 
 const useStyles = createStylesHook(colors => ({
   card: {gap: SPACING.sm, padding: SPACING.xl},
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
   value: {marginLeft: 'auto'},
   resultLine: {
     marginTop: SPACING.xs,
