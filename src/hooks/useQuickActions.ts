@@ -1,9 +1,6 @@
-import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
-import {faArrowUp} from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import {faQrcode} from '@fortawesome/free-solid-svg-icons/faQrcode';
-import {faRightLeft} from '@fortawesome/free-solid-svg-icons/faRightLeft';
-import {faScaleBalanced} from '@fortawesome/free-solid-svg-icons/faScaleBalanced';
 import type {TintedIcon} from '@constants/icons/tintedIcon';
+import {TRANSACTION_ICONS} from '@constants/icons/transactionIcons';
 import {strings} from '@constants/languages';
 import {isActive} from '@domain/ledger/account';
 import {useAppNavigation} from './useAppNavigation';
@@ -25,27 +22,23 @@ export const useQuickActions = () => {
   return {
     balance: {
       ...text.balance,
-      icon: faScaleBalanced,
-      tint: 'violet',
+      ...TRANSACTION_ICONS.balance,
       onPress: () =>
         navigation.navigate(hasSeveralAccounts ? 'CheckIn' : 'UpdateBalance'),
     },
     income: {
       ...text.income,
-      icon: faArrowUp,
-      tint: 'green',
+      ...TRANSACTION_ICONS.income,
       onPress: () => navigation.navigate('IncomeEditor'),
     },
     expense: {
       ...text.expense,
-      icon: faArrowDown,
-      tint: 'orange',
+      ...TRANSACTION_ICONS.expense,
       onPress: () => navigation.navigate('ExpenseEditor'),
     },
     transfer: {
       ...text.transfer,
-      icon: faRightLeft,
-      tint: 'teal',
+      ...TRANSACTION_ICONS.transfer,
       onPress: () => navigation.navigate('TransferEditor'),
     },
     scan: {

@@ -8,7 +8,7 @@ import type {Period} from '@domain/prices/period';
 export type AccountsTabParams = {
   Accounts: undefined;
   Debts: undefined;
-  History: {accountId?: string} | undefined;
+  History: undefined;
 };
 
 export type ReceiptsTabParams = {

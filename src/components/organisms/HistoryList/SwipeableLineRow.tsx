@@ -1,4 +1,4 @@
-import {memo, useCallback, useRef, useState, type RefObject} from 'react';
+import {memo, useRef, useState, type RefObject} from 'react';
 import {View} from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -41,16 +41,14 @@ export const SwipeableLineRow = memo(
       navigation.navigate('TransactionDetail', {
         transactionId: line.transactionId,
       });
-    // The swipeable rebuilds its gestures whenever one of these two changes.
-    const startSwipe = useCallback(() => {
+    const startSwipe = () => {
       if (openRowRef.current !== rowRef.current) {
         openRowRef.current?.close();
       }
       openRowRef.current = rowRef.current;
       hasSwipedRef.current = true;
       setIsOpen(true);
-    }, [openRowRef]);
-    const hideActions = useCallback(() => setIsOpen(false), []);
+    };
     const runSwipeAction = (action: (line: HistoryLine) => void) => {
       rowRef.current?.close();
       action(line);
@@ -66,7 +64,7 @@ export const SwipeableLineRow = memo(
         containerStyle={styles.container}
         childrenContainerStyle={styles.row}
         onSwipeableOpenStartDrag={startSwipe}
-        onSwipeableClose={hideActions}
+        onSwipeableClose={() => setIsOpen(false)}
         renderRightActions={() => (
           <View style={styles.actions}>
             <SwipeAction

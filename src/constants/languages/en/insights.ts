@@ -61,7 +61,6 @@ const breakdown = {
 const spending = {
   total: 'Spent',
   uncategorised: 'No category',
-  unexplained: 'Unexplained',
   nameHint: 'tap to name a part',
   allExplained: 'Nothing left to name',
   rise: 'Balances rose more than you logged',

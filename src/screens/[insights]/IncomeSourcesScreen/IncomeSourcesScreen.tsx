@@ -1,4 +1,3 @@
-import {faArrowUp} from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {QueryBoundary} from '@components/molecules/QueryBoundary';
 import {
@@ -6,7 +5,7 @@ import {
   type BreakdownRow,
 } from '@components/organisms/BreakdownReport';
 import {PageScroll} from '@components/templates/PageScroll';
-import type {TintedIcon} from '@constants/icons/tintedIcon';
+import {TRANSACTION_ICONS} from '@constants/icons/transactionIcons';
 import {strings} from '@constants/languages';
 import {queryLatestIncomeMonth} from '@db/queries/monthBreakdown';
 import type {MonthBreakdown} from '@domain/reports/monthBreakdown';
@@ -14,7 +13,6 @@ import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 
 const text = strings.insights.income;
-const INCOME_ICON: TintedIcon = {icon: faArrowUp, tint: 'green'};
 
 export const IncomeSourcesScreen = () => {
   const navigation = useAppNavigation();
@@ -23,7 +21,7 @@ export const IncomeSourcesScreen = () => {
     income.map(({source, normalizedSource, amount}) => {
       const title = source || text.noSource;
       return {
-        ...INCOME_ICON,
+        ...TRANSACTION_ICONS.income,
         key: normalizedSource,
         title,
         amount,
@@ -45,7 +43,7 @@ export const IncomeSourcesScreen = () => {
             />
           ) : (
             <EmptyState
-              {...INCOME_ICON}
+              {...TRANSACTION_ICONS.income}
               title={text.emptyTitle}
               message={text.emptyMessage}
               action={{

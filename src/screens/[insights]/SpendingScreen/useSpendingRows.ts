@@ -1,6 +1,6 @@
-import {faQuestion} from '@fortawesome/free-solid-svg-icons/faQuestion';
 import type {BreakdownRow} from '@components/organisms/BreakdownReport';
 import {getCategoryIcon} from '@constants/icons/categoryIcons';
+import {UNEXPLAINED_ICON} from '@constants/icons/transactionIcons';
 import {strings} from '@constants/languages';
 import type {MonthBreakdown} from '@domain/reports/monthBreakdown';
 import {useAppNavigation} from '@hooks/useAppNavigation';
@@ -42,11 +42,10 @@ export const useSpendingRows = () => {
       };
     });
     const unexplainedRow: BreakdownRow = {
+      ...UNEXPLAINED_ICON,
       key: 'unexplained',
-      icon: faQuestion,
-      tint: 'grey',
       hasFixedTint: true,
-      title: text.unexplained,
+      title: strings.naming.unexplained,
       detail: describeUnexplained(unexplainedAmount),
       amount: unexplainedAmount,
       onPress: () => navigation.navigate('UnexplainedSpending', {month}),
