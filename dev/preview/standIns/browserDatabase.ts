@@ -58,5 +58,5 @@ export const openBrowserDatabase = async (): Promise<Database> => {
   return database;
 };
 
-export const eraseBrowserDatabase = (): Promise<unknown> =>
-  sendCommand({type: 'erase'});
+export const replaceBrowserDatabase = (sourceUrl?: string): Promise<unknown> =>
+  sendCommand({type: 'replace', sourceUrl});

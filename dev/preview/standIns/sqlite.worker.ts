@@ -4,7 +4,8 @@ import type {SqlStatement} from '@interfaces/database';
 export type WorkerCommand =
   | {type: 'query'; statement: SqlStatement}
   | {type: 'batch'; statements: SqlStatement[]}
-  | {type: 'erase'};
+  /** Deletes the database, and imports the file at `sourceUrl` if given. */
+  | {type: 'replace'; sourceUrl?: string};
 
 export interface WorkerReply {
   requestId: number;
@@ -34,7 +35,7 @@ const createCommandRunner = async () => {
   const runStatement = ({sql, params}: SqlStatement) =>
     connection.selectObjects(sql, params?.length ? params : undefined);
 
-  return (command: WorkerCommand) => {
+  return async (command: WorkerCommand) => {
     if (command.type === 'query') {
       return runStatement(command.statement);
     }
@@ -42,7 +43,11 @@ const createCommandRunner = async () => {
       connection.transaction(() => command.statements.forEach(runStatement));
     } else {
       connection.close();
-      pool.unlink(FILE_NAME);
+      pool.getFileNames().forEach(name => pool.unlink(name));
+      if (command.sourceUrl) {
+        const response = await fetch(command.sourceUrl);
+        await pool.importDb(FILE_NAME, await response.arrayBuffer());
+      }
       connection = openConnection();
     }
     return [];
@@ -56,7 +61,8 @@ self.onmessage = async ({
 }: MessageEvent<WorkerCommand & {requestId: number}>) => {
   const reply: WorkerReply = {requestId: data.requestId};
   try {
-    reply.rows = (await commandRunner)(data);
+    const runCommand = await commandRunner;
+    reply.rows = await runCommand(data);
   } catch (error) {
     reply.errorMessage = String(error);
   }
