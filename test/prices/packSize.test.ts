@@ -31,6 +31,16 @@ test.each([
   ['Mlijeko 3.2%MM 2L/KOM', 2, 'l'],
   ['Sirup za kašalj 15mg/5ml 150ml', 0.15, 'l'],
   ['Krompir kesa 3kg', 3, 'kg'],
+  ['Makarona N.7 GR.500', 0.5, 'kg'],
+  ['Balsam 2 IN 1 ML 400', 0.4, 'l'],
+  ['Miell tip 00 KG.1', 1, 'kg'],
+  ['Šećer 5 GR 100 KOM', 0.005, 'kg'],
+  ['Kos 400 grame', 0.4, 'kg'],
+  ['Rakija 5g. stara 0,7l', 0.7, 'l'],
+  ['Oranžada 2LPET', 2, 'l'],
+  ['Voda 0, 5l', 0.5, 'l'],
+  ['Pivo 0.33L 6 PACK', 1.98, 'l'],
+  ['Пиво 4 х 0,5Л', 2, 'l'],
 ])('reads the size of %s', (name, size, unit) => {
   expect(parsePackSize(name)).toEqual({size, unit});
 });
@@ -71,6 +81,7 @@ test.each([
   'Gaćice za bebe 9-14kg',
   'Papir za štampu 80g/m2',
   'Mobilni telefon 5G',
+  'Jaja M 53-63g 10/1',
 ])('finds no pack size in %s', name => {
   expect(parsePackSize(name)).toBeNull();
 });

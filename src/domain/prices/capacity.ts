@@ -17,8 +17,8 @@ const LEADING_CONTAINER = createLeadingNounPattern(`${BAGS}|${VESSELS}`);
 const RATED_IN_LITRES =
   /\b(?:termos|lonac|serpa|dzezva|tenxhere|biberon|kuvalo|bojler|friteza|blender|mikrotalasna|smece|otpad|mbeturin\w*|plehra\w*|jaja|veze|rukavice|pelen[ae])\b/;
 const RATED_IN_KILOGRAMS =
-  /\b(?:treger\w*|pelen[ae]|pannolini|diapers|vaga|peshore|nosivost\w*)\b|^(?:ves masina|masina za|lavatrice)\b/;
-const RATED_IN_GRAMS = /\b(?:telefon|ruter|router|modem|sim|a4)\b/;
+  /\b(?:treger\w*|pelen[ae]|pannolini|diapers|pampers|huggies|vaga|peshore|nosivost\w*)\b|^(?:ves masina|masina za|lavatrice)\b/;
+const RATED_IN_GRAMS = /\b(?:telefon|ruter|router|modem|sim|usb|sd|a4)\b/;
 
 /** Tells whether a size in `normalizedName` rates the item instead of measuring its content. */
 export const isCapacity = (

@@ -15,7 +15,7 @@ interface PiecePrice {
 const UNIT_SPELLINGS: readonly (PackSize & {spellings: string})[] = [
   {spellings: 'kilograma|kilogram|kgr|kg', unit: 'kg', size: 1},
   {spellings: 'dkg|dag', unit: 'kg', size: 0.01},
-  {spellings: 'grama|gram|grs|gr|g', unit: 'kg', size: 0.001},
+  {spellings: 'grama|grame|gram|grs|gr|g', unit: 'kg', size: 0.001},
   {spellings: 'litara|litar|liter|litra|litre|litri', unit: 'l', size: 1},
   {spellings: 'lit|ltr|lt|l', unit: 'l', size: 1},
   {spellings: 'dcl|dl', unit: 'l', size: 0.1},
@@ -29,19 +29,38 @@ const UNITS = new Map(
 );
 
 const NUMBER = '(\\d+(?:[.,]\\d+)?)';
-const UNIT = `(${[...UNITS.keys()].join('|')})(?=x ?\\d|[^a-z']|$)`;
+const PACKAGING = '(?:pet|pvc|tp|tetra|lim)\\b';
+const UNIT = `(${[...UNITS.keys()].join('|')})(?=x ?\\d|${PACKAGING}|[^a-z']|$)`;
 const NUMBER_THEN_UNIT = new RegExp(`${NUMBER} ?${UNIT}`);
 const UNIT_THEN_NUMBER = new RegExp(
   `(?<![a-z\\d/])(kg|gr|lt|cl|ml|[gl](?=\\.))\\.? ?${NUMBER}(?![.,]?\\d| ?%|[a-wyz/])`,
 );
 const BONUS_SIZE = new RegExp(`^ ?\\+ ?${NUMBER} ?${UNIT}`);
-const COUNT_BEFORE = /(?<!\d[.,]?)(\d{1,3}) ?(?:kom ?)?x ?$/;
+const COUNT_BEFORE = /(?<!\d[.,]?)(\d{1,3}) ?(?:(?:kom ?)?x|pack) ?$/;
 const COUNT_AFTER =
-  /^\.? ?(?:x ?(\d{1,3})(?![.,]?\d| ?%)|([2-6]) ?(?:cp|cope)\b)/;
+  /^\.? ?(?:x ?(\d{1,3})(?![.,]?\d| ?%)|([2-6]) ?(?:cp|cope|pack)\b)/;
 
-/** Weight ranges (`4-9kg`), concentrations (`mg/5ml`) and paper weights (`80g/m2`). */
-const OTHER_MEASURES =
-  /(?<![\d.,])\d{1,2}-\d{1,2} ?kg|mg ?\/ ?[\d.,]* ?(?:ml|g)\b|\d+ ?gr?\/m/g;
+const NON_SIZE_PATTERNS = {
+  // `4-9kg`, `53-63g`
+  weightRange: /(?<![\d.,])(?:\d{1,2}-\d{1,2} ?kg|\d\d-\d\d ?gr?\b)/,
+  // `mg/5ml`
+  concentration: /mg ?\/ ?[\d.,]* ?(?:ml|g)\b/,
+  // `80g/m2`
+  paperWeight: /\d+ ?gr?\/m/,
+  // `12 g. 0.7l`, where `g.` abbreviates "years"
+  drinkAge: /\d+ ?g\.(?=.*\d ?c?l\b)/,
+  // The 73 of `penne 73 gr.500`, where the unit belongs to the larger number
+  articleNumber:
+    /(?<!\d[.,]?)\d{1,2}(?= (?:gr|ml)\.? ?(?:\d{3}|1000)\b(?! ?(?:[%/]|kom|cope|pz)))/,
+  // `tipo 00 kg.1`
+  flourType: /(?<![\d.,])00?(?= kg)/,
+};
+const NON_SIZES = new RegExp(
+  Object.values(NON_SIZE_PATTERNS)
+    .map(pattern => pattern.source)
+    .join('|'),
+  'g',
+);
 
 const MIN_PACK_SIZE = 0.0001;
 const MAX_PACK_SIZE = 60;
@@ -52,14 +71,15 @@ const MIN_CASE_ITEM_PRICES: Record<string, number> = {EUR: 0.25, ALL: 25};
 
 const normalizeSizeText = (name: string) =>
   normalizeText(name)
-    .replace(OTHER_MEASURES, ' ')
+    .replace(NON_SIZES, ' ')
     // A Cyrillic multiplication sign is transliterated as `h`.
-    .replace(/[*×]|(?<=\d)h(?=\d)/g, 'x')
+    .replace(/[*×]|(?<=\d ?)h(?= ?\d)/g, 'x')
     .replace(
       /(?<![\d/])([13])\/([248])(?= ?(?:kg|l|lt|lit)\b)/g,
       (_, numerator, denominator) =>
         String(Number(numerator) / Number(denominator)),
     )
+    .replace(/(?<![\d.,])0[.,] (?=\d)/g, '0.')
     // `.5l` lacks its zero, and `05l` its decimal mark.
     .replace(/(?<=^| )[.,0](?=\d{1,3} ?(?:kg|l|lt|lit)\b)/g, '0.');
 
