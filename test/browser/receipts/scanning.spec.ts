@@ -84,6 +84,18 @@ test('an unsupported country leads to a photo receipt', async ({app}) => {
   await expect(app.getButton('View the photo')).toBeVisible();
 });
 
+test('going back from a new photo asks before discarding it', async ({app}) => {
+  await app.openTab('Receipts');
+  await scanSample(app, 'Take a photo');
+  await app.getButton('View the photo').waitFor();
+
+  await app.tapButton('Back');
+  await expect(app.getText('This receipt won’t be kept.')).toBeVisible();
+  await app.tapButton('Discard');
+
+  await expect(app.getText('No receipts yet')).toBeVisible();
+});
+
 test('a total in lek asks for the amount in euros', async ({app}) => {
   await scanSample(app, 'An Albanian receipt');
   await app.tapButton('Save receipt');

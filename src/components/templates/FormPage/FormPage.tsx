@@ -17,12 +17,13 @@ export const FormPage = <Values extends FieldValues, Output>({
   form,
   onSubmit,
   onSaved,
+  discardMessage,
   submitLabel,
   footer,
   children,
   ...headerProps
 }: FormPageProps<Values, Output>) => {
-  const page = useFormPage({form, onSubmit, onSaved});
+  const page = useFormPage({form, onSubmit, onSaved, discardMessage});
   const {discard} = strings.common;
   return (
     <Page
@@ -41,7 +42,7 @@ export const FormPage = <Values extends FieldValues, Output>({
       <PageScroll>{children}</PageScroll>
       <ConfirmSheet
         title={discard.title}
-        message={discard.message}
+        message={discardMessage ?? discard.message}
         confirmLabel={discard.confirm}
         cancelLabel={discard.cancel}
         isDestructive

@@ -15,6 +15,8 @@ export interface FormPageOptions<Values extends FieldValues, Output> {
   onSubmit(output: NoInfer<Output>): Promise<ActionFeedback | void>;
   /** Leaves the screen after a save. Defaults to going back. */
   onSaved?(): void;
+  /** Names unsaved data outside the fields. With it, leaving always asks. */
+  discardMessage?: string;
 }
 
 const useDiscardConfirmation = (hasUnsavedInput: boolean) => {
@@ -45,6 +47,7 @@ export const useFormPage = <Values extends FieldValues, Output>({
   form,
   onSubmit,
   onSaved,
+  discardMessage,
 }: FormPageOptions<Values, Output>) => {
   const navigation = useAppNavigation();
   const {runAction, isRunning} = useAction();
@@ -53,7 +56,9 @@ export const useFormPage = <Values extends FieldValues, Output>({
   const [isSaved, setIsSaved] = useState(false);
   // The button stays tappable during the transition that follows a save.
   const isSavedRef = useRef(false);
-  const discardConfirmation = useDiscardConfirmation(isDirty && !isSaved);
+  const discardConfirmation = useDiscardConfirmation(
+    (isDirty || discardMessage !== undefined) && !isSaved,
+  );
 
   // Leaving in an effect lets the discard confirmation switch off first.
   const leaveScreen = useEffectEvent(onSaved ?? navigation.goBack);

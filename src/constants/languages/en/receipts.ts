@@ -101,6 +101,7 @@ export const receipts = {
     subtitle: 'Shop, date and total',
     shop: 'Shop',
     recentShops: 'Recent shops',
+    discardMessage: 'This receipt won’t be kept.',
   },
   expense: {
     log: (account: string) => `Log total as expense · ${account}`,

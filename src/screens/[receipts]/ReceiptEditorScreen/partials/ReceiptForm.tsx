@@ -83,6 +83,7 @@ export const ReceiptForm = ({
       }
       onSubmit={saveDetails}
       onSaved={isNew ? onDraftSaved : undefined}
+      discardMessage={isNew ? text.editor.discardMessage : undefined}
       footer={
         similarId !== undefined && (
           <Button
