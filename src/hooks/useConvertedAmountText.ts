@@ -1,8 +1,7 @@
-import {getCurrency} from '@data/currencies';
 import {queryConverter} from '@db/queries/rates';
 import type {Day} from '@domain/calendar/day';
 import {formatAmountInput} from '@domain/money/formatMoney';
-import {parseAmount} from '@domain/money/parseAmount';
+import {parseMoney} from '@domain/money/parseAmount';
 import {useLiveQuery} from './useLiveQuery';
 import {useRuntime} from './useRuntime';
 
@@ -20,11 +19,7 @@ export const useConvertedAmountText = (
     day,
     day,
   );
-  const parsed = parseAmount(
-    amountText,
-    getCurrency(currency).decimals,
-    decimalMark,
-  );
+  const parsed = parseMoney(amountText, currency, decimalMark);
   const amount =
     parsed.isValid && currency !== targetCurrency
       ? converter?.convert(

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import {getCurrency} from '@data/currencies';
+import {CURRENCIES} from '@data/currencies';
 import {formatAmountInput, formatMoney} from '@domain/money/formatMoney';
-import {parseAmount} from '@domain/money/parseAmount';
+import {parseAmount, parseMoney} from '@domain/money/parseAmount';
 
 test.each([
   ['12,50', 2, '.', 1250],
@@ -40,6 +40,44 @@ test.each([
   expect(parseAmount(text, decimals, '.')).toEqual({isValid: false, errorCode});
 });
 
+test.each([
+  ['€12.50', 'EUR', 1250],
+  ['12,50 €', 'EUR', 1250],
+  ['eur 1,250.40', 'EUR', 125_040],
+  ['-$5', 'USD', -500],
+  ['$-5', 'USD', -500],
+  ['1 500 Lekë', 'ALL', 150_000],
+  ['kr. 12', 'DKK', 1200],
+  ['\u200f12.50\u00a0\u200f₪', 'ILS', 1250],
+])('parses %j in a field of %s', (text, currency, amount) => {
+  expect(parseMoney(text, currency, '.')).toEqual({isValid: true, amount});
+});
+
+test.each(['$12.50', '12.50 USD', '12€50'])(
+  'refuses %j in a field of EUR',
+  text => {
+    expect(parseMoney(text, 'EUR', '.').errorCode).toBe('malformed');
+  },
+);
+
+test('a displayed amount parses back to itself', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({min: 1 - 1e15, max: 1e15 - 1}),
+      fc.constantFrom(...CURRENCIES.map(({code}) => code)),
+      fc.constantFrom('.', ','),
+      (amount, currency, decimalMark) => {
+        const text = formatMoney({amount, currency}, decimalMark);
+
+        expect(parseMoney(text, currency, decimalMark)).toEqual({
+          isValid: true,
+          amount,
+        });
+      },
+    ),
+  );
+});
+
 test('a prefilled amount parses back to itself', () => {
   fc.assert(
     fc.property(
@@ -49,9 +87,10 @@ test('a prefilled amount parses back to itself', () => {
       (amount, currency, decimalMark) => {
         const text = formatAmountInput({amount, currency}, decimalMark);
 
-        expect(
-          parseAmount(text, getCurrency(currency).decimals, decimalMark),
-        ).toEqual({isValid: true, amount});
+        expect(parseMoney(text, currency, decimalMark)).toEqual({
+          isValid: true,
+          amount,
+        });
       },
     ),
   );

@@ -8,7 +8,7 @@ import {
   MAX_NOTE_LENGTH,
   MIN_DAY,
 } from '@domain/limits';
-import {parseAmount} from '@domain/money/parseAmount';
+import {parseMoney} from '@domain/money/parseAmount';
 import type {FormContext} from './formSchema';
 
 const messages = strings.validation;
@@ -25,7 +25,7 @@ export const createAmountField = (
     .string()
     .transform((text, refinement) => {
       const {decimals} = getCurrency(currency);
-      const parsed = parseAmount(text, decimals, decimalMark);
+      const parsed = parseMoney(text, currency, decimalMark);
       if (parsed.isValid) {
         return parsed.amount;
       }

@@ -1,6 +1,5 @@
-import {getCurrency} from '@data/currencies';
 import type {Money} from '../money/money';
-import {parseAmount, type DecimalMark} from '../money/parseAmount';
+import {parseMoney, type DecimalMark} from '../money/parseAmount';
 import {negateIfDebt, type Account} from './account';
 
 /** Returns a ledger `balance` as the user states it: for a debt, what is owed. */
@@ -19,9 +18,8 @@ export const getTypedDifference = (
   texts: {balance: string; income: string},
   decimalMark: DecimalMark,
 ): number | null => {
-  const {decimals} = getCurrency(currency);
-  const balance = parseAmount(texts.balance, decimals, decimalMark);
-  const income = parseAmount(texts.income, decimals, decimalMark);
+  const balance = parseMoney(texts.balance, currency, decimalMark);
+  const income = parseMoney(texts.income, currency, decimalMark);
   const incomeAmount = income.isValid ? income.amount : 0;
   return balance.isValid
     ? negateIfDebt(kind, balance.amount) - bookBalance - incomeAmount

@@ -1,3 +1,4 @@
+import {getCurrency} from '@data/currencies';
 import {AMOUNT_LIMIT} from '../limits';
 
 export type DecimalMark = '.' | ',';
@@ -12,6 +13,9 @@ export type ParsedAmount =
 type Digits = [integerDigits: string, fractionDigits: string];
 
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
+const LEADING_SIGN = /^[-−–+]/;
+/** Spaces, apostrophes, and the invisible marks that copied text carries. */
+const IGNORED_CHARACTERS = /[\s'’‘`\u200e\u200f\u2060]/g;
 
 const removeMarks = (text: string) => text.replace(/[.,]/g, '');
 
@@ -49,12 +53,12 @@ export const parseAmount = (
   decimals: number,
   decimalMark: DecimalMark,
 ): ParsedAmount => {
-  const compactText = text.replace(/[\s'’‘`]/g, '');
+  const compactText = text.replace(IGNORED_CHARACTERS, '');
   if (compactText === '') {
     return {isValid: false, errorCode: 'empty'};
   }
   const isNegative = /^[-−–]/.test(compactText);
-  const unsignedText = compactText.replace(/^[-−–+]/, '');
+  const unsignedText = compactText.replace(LEADING_SIGN, '');
   if (!/^[\d.,]+$/.test(unsignedText) || !/\d/.test(unsignedText)) {
     return {isValid: false, errorCode: 'malformed'};
   }
@@ -72,3 +76,35 @@ export const parseAmount = (
   }
   return {isValid: true, amount: isNegative && size !== 0 ? -size : size};
 };
+
+const removeCurrencyLabel = (text: string, currency: string) => {
+  const {symbol, nativeSymbol} = getCurrency(currency);
+  const compactText = text.replace(IGNORED_CHARACTERS, '').toUpperCase();
+  const sign = compactText.match(LEADING_SIGN)?.[0] ?? '';
+  const unsignedText = compactText.slice(sign.length);
+  // The longest goes first, because "kr" would leave the mark of "kr." behind.
+  const labels = [currency, symbol, nativeSymbol]
+    .map(label => label.toUpperCase())
+    .sort((left, right) => right.length - left.length);
+  for (const label of labels) {
+    if (unsignedText.startsWith(label)) {
+      return sign + unsignedText.slice(label.length);
+    }
+    if (unsignedText.endsWith(label)) {
+      return sign + unsignedText.slice(0, -label.length);
+    }
+  }
+  return text;
+};
+
+/** Parses an amount of `currency`, whose code or symbol may precede or follow it. */
+export const parseMoney = (
+  text: string,
+  currency: string,
+  decimalMark: DecimalMark,
+): ParsedAmount =>
+  parseAmount(
+    removeCurrencyLabel(text, currency),
+    getCurrency(currency).decimals,
+    decimalMark,
+  );

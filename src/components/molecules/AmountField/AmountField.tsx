@@ -9,9 +9,8 @@ import {TextBox} from '@components/atoms/TextBox';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
 import {FONTS} from '@constants/theme/typography';
-import {getCurrency} from '@data/currencies';
 import {formatMoney} from '@domain/money/formatMoney';
-import {parseAmount} from '@domain/money/parseAmount';
+import {parseMoney} from '@domain/money/parseAmount';
 import {useRuntime} from '@hooks/useRuntime';
 import {FieldFrame} from '../FieldFrame';
 import type {TextFieldProps} from '../TextField';
@@ -50,11 +49,7 @@ export const AmountField = <Values extends FieldValues, Output>({
   const {decimalMark} = useRuntime().services;
   const {field, fieldState} = useController({control, name});
   const amountText: string = field.value;
-  const parsed = parseAmount(
-    amountText,
-    getCurrency(currency).decimals,
-    decimalMark,
-  );
+  const parsed = parseMoney(amountText, currency, decimalMark);
   const changeText = (nextText: string) => {
     field.onChange(nextText);
     onChangeText?.(nextText);

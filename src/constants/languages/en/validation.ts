@@ -8,8 +8,8 @@ interface AmountFormat {
 
 const amount: Record<AmountErrorCode, (format: AmountFormat) => string> = {
   empty: () => 'Enter an amount.',
-  malformed: ({decimals, decimalMark}) =>
-    `That doesn’t read as an amount. Try something like 1250${decimals > 0 ? `${decimalMark}50` : ''}.`,
+  malformed: ({currency, decimals, decimalMark}) =>
+    `That doesn’t read as an amount in ${currency}. Try something like 1250${decimals > 0 ? `${decimalMark}50` : ''}.`,
   ambiguous: ({decimalMark}) =>
     `That could mean thousands or decimals. Use “${decimalMark}” for decimals, or leave the mark out.`,
   tooManyDecimals: ({currency, decimals}) =>
