@@ -1,13 +1,12 @@
 import {isActive, type Account} from './account';
+import {acceptsFlows} from './flowAccounts';
 
 /** Lists the active accounts, other than `accountId`, that take income and expenses. */
 export const listOtherSpendingAccounts = (
   accounts: readonly Account[],
   accountId: string,
 ): Account[] =>
-  accounts.filter(
-    account => account.id !== accountId && isActive(account) && !account.loan,
-  );
+  accounts.filter(account => account.id !== accountId && acceptsFlows(account));
 
 export const findLoanPaidFrom = (
   accounts: readonly Account[],

@@ -1,9 +1,7 @@
 import {addDays, type Day} from '../calendar/day';
-import {isActive, isLoan, type Account} from '../ledger/account';
+import type {Account} from '../ledger/account';
+import {acceptsFlows} from '../ledger/flowAccounts';
 import {MAX_FUTURE_DAYS} from '../limits';
-
-export const canPayReceipt = (account: Account): boolean =>
-  isActive(account) && !isLoan(account);
 
 /** Returns `purchaseDay`, moved into the range of dates that `account` accepts. */
 export const getExpenseDay = (
@@ -22,7 +20,7 @@ export const selectPayingAccount = (
   currency: string,
   lastAccountId: string | null,
 ): Account | undefined => {
-  const candidates = accounts.filter(canPayReceipt);
+  const candidates = accounts.filter(acceptsFlows);
   const everydayAccounts = (['cash', 'bank', 'debt'] as const).flatMap(kind =>
     candidates.filter(account => account.kind === kind),
   );

@@ -9,10 +9,8 @@ import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
 import type {ReceiptDetail} from '@db/queries/receiptDetail';
 import type {Money} from '@domain/money/money';
-import {
-  canPayReceipt,
-  selectPayingAccount,
-} from '@domain/receipts/receiptExpense';
+import {acceptsFlows} from '@domain/ledger/flowAccounts';
+import {selectPayingAccount} from '@domain/receipts/receiptExpense';
 import {useAppStore} from '@hooks/useAppStore';
 import {useLens} from '@hooks/useLens';
 import {LogTotalButtons} from './LogTotalButtons';
@@ -28,7 +26,7 @@ export const LogTotalFooter = ({
   money: Money;
 }) => {
   const {formatAmount} = useLens();
-  const accounts = useAppStore(state => state.accounts.filter(canPayReceipt));
+  const accounts = useAppStore(state => state.accounts.filter(acceptsFlows));
   const categories = useAppStore(state =>
     state.categories.filter(({type}) => type === 'expense'),
   );
