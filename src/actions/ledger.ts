@@ -1,11 +1,15 @@
+import {strings} from '@constants/languages';
 import {queryAccounts} from '@db/queries/accounts';
 import {queryLedgerPlan, type ChangeRequest} from '@db/queries/ledgerPlan';
+import {queryReceiptExpense} from '@db/queries/receiptExpenses';
 import {queryCurrentRunway} from '@db/queries/runway';
 import {buildTransactionInserts} from '@db/queries/transactions';
-import type {Entry} from '@domain/ledger/entry';
+import {hasReceipt, type Entry} from '@domain/ledger/entry';
 import type {LedgerPlan} from '@domain/ledger/planning/planChanges';
 import type {CurrentRunway} from '@domain/runway/countdown';
 import type {UsageEventName} from '@domain/usage/usageEvents';
+import {ValidationError} from '@domain/ValidationError';
+import type {Database} from '@interfaces/database';
 import {commitWriteWithResult, type PreparedWrite} from './commitWrite';
 import {recordActivity} from './recordActivity';
 import type {Runtime} from './runtime';
@@ -19,11 +23,27 @@ const ACTIVITY_BY_KIND: Record<Entry['kind'], UsageEventName> = {
   transfer: 'transferAdded',
 };
 
+const assertReceiptUnlogged = async (
+  database: Database,
+  {entry, originalId}: ChangeRequest,
+) => {
+  if (!entry || !hasReceipt(entry)) {
+    return;
+  }
+  const expense = await queryReceiptExpense(database, entry.receiptId);
+  if (expense && expense.transactionId !== originalId) {
+    throw new ValidationError(strings.receipts.expense.alreadyLogged);
+  }
+};
+
 /** Prepares `requests` for a batch. The result is the ids of the new entries. */
 export const prepareLedgerWrite = async (
   {database, services}: Runtime,
   requests: readonly ChangeRequest[],
 ): Promise<PreparedWrite<number[]>> => {
+  for (const request of requests) {
+    await assertReceiptUnlogged(database, request);
+  }
   const {transactions} = await queryLedgerPlan(
     database,
     await queryAccounts(database),
@@ -50,8 +70,11 @@ export const addEntries = async (
     runtime,
     entries.map(entry => ({entry})),
   );
-  for (const {kind} of entries) {
-    await recordActivity(runtime, ACTIVITY_BY_KIND[kind]);
+  for (const entry of entries) {
+    await recordActivity(runtime, ACTIVITY_BY_KIND[entry.kind]);
+    if (hasReceipt(entry)) {
+      await recordActivity(runtime, 'receiptLogged');
+    }
   }
   return transactionIds;
 };

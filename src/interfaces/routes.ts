@@ -61,7 +61,7 @@ export type RootStackParams = {
 
   // Entries and debts
   CategoryEditor: {type: CategoryType; categoryId?: string};
-  ExpenseEditor: (EntryEditorParams & {receiptId?: string}) | undefined;
+  ExpenseEditor: EntryEditorParams | undefined;
   IncomeEditor: EntryEditorParams | undefined;
   LoanEditor: {accountId?: string} | undefined;
   PaymentEditor: {loanId: string; correctsId?: number};

@@ -1,8 +1,5 @@
 import {strings} from '@constants/languages';
-import {
-  queryNextUpdateDay,
-  queryReceiptExpense,
-} from '@db/queries/receiptExpenses';
+import {queryNextUpdateDay} from '@db/queries/receiptExpenses';
 import {queryReceipt} from '@db/queries/receipts';
 import {toDay} from '@domain/calendar/day';
 import {getAccount} from '@domain/ledger/account';
@@ -35,9 +32,6 @@ const createExpenseEntry = async (
   const money = receipt && getReceiptMoney(receipt);
   if (!receipt || !money?.amount) {
     throw new ValidationError(messages.noTotal);
-  }
-  if (await queryReceiptExpense(database, receiptId)) {
-    throw new ValidationError(messages.alreadyLogged);
   }
   const account = getAccount(store.getState().accounts, accountId);
   const paidMoney = {...money, amount: Math.abs(money.amount)};

@@ -38,6 +38,11 @@ export interface BalanceEntry {
 
 export type Entry = FlowEntry | TransferEntry | BalanceEntry;
 
+export const hasReceipt = (
+  entry: Entry,
+): entry is Entry & {receiptId: string} =>
+  entry.kind !== 'balance' && Boolean(entry.receiptId);
+
 /** An addition has only `entry`, a reversal only `original`, a correction both. */
 export interface LedgerChange {
   entry?: Entry;

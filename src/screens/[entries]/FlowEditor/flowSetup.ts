@@ -1,6 +1,5 @@
 import {toFlowFormValues, type FlowFormValues} from '@actions/forms/flowForm';
 import type {FormContext} from '@actions/forms/formSchema';
-import {queryReceipt} from '@db/queries/receipts';
 import {queryRecentFlows, type RecentFlows} from '@db/queries/recentFlows';
 import {queryTransaction} from '@db/queries/transactions';
 import type {Account} from '@domain/ledger/account';
@@ -16,27 +15,24 @@ export interface FlowEditorParams {
   type: CategoryType;
   accountId?: string;
   correctsId?: number;
-  receiptId?: string;
 }
 
 /** What the form needs before it mounts. */
 export interface FlowSetup extends FlowEditorParams {
   recentFlows: RecentFlows;
   original?: Transaction;
-  receipt: Receipt | null;
 }
 
 export const queryFlowSetup = async (
   database: Database,
   params: FlowEditorParams,
 ): Promise<FlowSetup> => {
-  const {type, correctsId, receiptId} = params;
-  const [recentFlows, original, receipt] = await Promise.all([
+  const {type, correctsId} = params;
+  const [recentFlows, original] = await Promise.all([
     queryRecentFlows(database, type),
     correctsId ? queryTransaction(database, correctsId) : undefined,
-    receiptId ? queryReceipt(database, receiptId) : null,
   ]);
-  return {...params, recentFlows, original, receipt};
+  return {...params, recentFlows, original};
 };
 
 export const getReceiptValues = (
@@ -61,7 +57,7 @@ export const getReceiptValues = (
 };
 
 export const getInitialValues = (
-  {type, accountId, recentFlows, original, receipt}: FlowSetup,
+  {type, accountId, recentFlows, original}: FlowSetup,
   context: FormContext,
 ): FlowFormValues => {
   if (original) {
@@ -84,6 +80,5 @@ export const getInitialValues = (
     isOneOff: false,
     isInBalance: false,
     receiptId: null,
-    ...(receipt && getReceiptValues(receipt, account, context)),
   };
 };

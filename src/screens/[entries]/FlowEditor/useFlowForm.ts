@@ -20,7 +20,7 @@ import {getInitialValues, getReceiptValues, type FlowSetup} from './flowSetup';
 export type FlowSchemaForm = SchemaForm<FlowFormValues, FlowEntry>;
 
 export const useFlowForm = (setup: FlowSetup) => {
-  const {original, receipt} = setup;
+  const {original} = setup;
   const runtime = useRuntime();
   const accounts = useAppStore(state => state.accounts);
   const currentRunway = useAppStore(state => state.runway);
@@ -36,7 +36,7 @@ export const useFlowForm = (setup: FlowSetup) => {
 
   const markCurrencyEdited = usePrefill(form, 'currency', account.currency, {
     scope: setup.type,
-    keepsInitialValue: Boolean(original ?? receipt?.currency),
+    keepsInitialValue: original !== undefined,
   });
   const markAccountAmountEdited = usePrefill(
     form,

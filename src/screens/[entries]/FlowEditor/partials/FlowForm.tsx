@@ -12,9 +12,9 @@ import type {Account} from '@domain/ledger/account';
 import {getPlannedBalance} from '@domain/ledger/planning/getPlannedBalance';
 import type {LedgerPlan} from '@domain/ledger/planning/planChanges';
 import {useLens} from '@hooks/useLens';
+import {useSaveEntry} from '@hooks/useSaveEntry';
 import type {FlowSetup} from '../flowSetup';
 import {useFlowForm} from '../useFlowForm';
-import {useSaveFlow} from '../useSaveFlow';
 import {ExpenseOptions} from './ExpenseOptions';
 import {SourceField} from './SourceField';
 import {SuggestedCategoryField} from './SuggestedCategoryField';
@@ -53,7 +53,7 @@ export const FlowForm = (setup: FlowSetup) => {
   } = useFlowForm(setup);
   const {control, setValue} = form;
   const text = flows.kinds[kind];
-  const saveFlow = useSaveFlow(text.saved, original?.id);
+  const saveEntry = useSaveEntry(text.saved, original?.id);
   const balanceHint = useBalanceHint(account, plan);
   return (
     <FormPage
@@ -61,7 +61,7 @@ export const FlowForm = (setup: FlowSetup) => {
       subtitle={original ? text.title : text.subtitle}
       form={form}
       submitLabel={original ? common.saveCorrection : text.save}
-      onSubmit={saveFlow}>
+      onSubmit={saveEntry}>
       <MoneyField
         control={control}
         name="amount"
