@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {addEntries, reverseEntries} from '@actions/ledger';
+import {setManualRate} from '@actions/rates';
 import {assignDistinctTints} from '@components/organisms/BreakdownReport/breakdownRows';
 import {SERIES_TINTS} from '@constants/colors/colors';
 import {
@@ -7,6 +8,7 @@ import {
   queryLatestSpendingMonth,
   queryMonthBreakdown,
 } from '@db/queries/monthBreakdown';
+import {queryMonthEntries} from '@db/queries/monthEntries';
 import {addTestAccount, createTestRuntime} from '../support/testRuntime';
 
 const FIRST_ENTRY_ID = 2;
@@ -61,6 +63,55 @@ test('a currency without a rate is named only where it has flows', async () => {
   const breakdown = await queryMonthBreakdown(database, '2027-03', 'EUR');
 
   expect(breakdown.unratedCurrencies).toEqual({spending: ['ALL'], income: []});
+});
+
+describe('an income of $1,000 received at €0.90, with the rate now at €0.80', () => {
+  let database;
+  let latestConverter;
+
+  beforeAll(async () => {
+    const runtime = await createLedger(
+      [{kind: 'income', amount: 100_000, date: '2027-03-31'}],
+      {currency: 'USD'},
+    );
+    await setManualRate(runtime, {base: 'USD', currency: 'EUR', rate: 0.9});
+    runtime.setNow('2027-04-20T10:00');
+    await setManualRate(runtime, {base: 'USD', currency: 'EUR', rate: 0.8});
+    database = runtime.database;
+    latestConverter = runtime.store.getState().converter;
+  });
+
+  test('counts at the rate of its date without a money lens', async () => {
+    const {income} = await queryMonthBreakdown(database, '2027-03', 'EUR');
+
+    expect(income).toMatchObject([{amount: 90_000}]);
+  });
+
+  test.each([
+    ['USD', 100_000],
+    ['EUR', 80_000],
+  ])('counts in the %s lens as %d', async (currency, amount) => {
+    const {income} = await queryMonthBreakdown(
+      database,
+      '2027-03',
+      currency,
+      latestConverter,
+    );
+
+    expect(income).toMatchObject([{amount}]);
+  });
+
+  test('is listed at the latest rate in a money lens', async () => {
+    const {total} = await queryMonthEntries(
+      database,
+      '2027-03',
+      {normalizedSource: ''},
+      'EUR',
+      latestConverter,
+    );
+
+    expect(total.amount).toBe(80_000);
+  });
 });
 
 describe('slice tints', () => {

@@ -4,6 +4,7 @@ import {
   type Day,
   type Month,
 } from '@domain/calendar/day';
+import type {Converter} from '@domain/money/rates';
 import {
   calculateMonthBreakdown,
   type MonthBreakdown,
@@ -11,7 +12,7 @@ import {
 } from '@domain/reports/monthBreakdown';
 import type {Database} from '@interfaces/database';
 import {queryValue} from '../sql';
-import {queryConverter} from './rates';
+import {queryFlowConverter} from './convertedFlows';
 
 // Sorting for GROUP BY is most of the cost, so spending and income each sort
 // only their own columns. Only foreign amounts need a row per date, for its rate.
@@ -49,27 +50,26 @@ const NAMED_PARTS_SQL = `
   FROM accounts CROSS JOIN statements CROSS JOIN named_parts USING (transactionId)
   WHERE date BETWEEN ? AND ? AND ${IS_SPENDING_UPDATE_SQL}`;
 
+/** Converts with `lensConverter` if given, else at the rate of each flow's date. */
 export const queryMonthBreakdown = async (
   database: Database,
   month: Month,
-  homeCurrency: string,
+  currency: string,
+  lensConverter?: Converter,
 ): Promise<MonthBreakdown> => {
   const range: [Day, Day] = [`${month}-01`, `${month}-31`];
   const [spending, income, updates] = await Promise.all([
-    database.query<MonthFlow>(SPENDING_SQL, [...range, homeCurrency]),
-    database.query<MonthFlow>(INCOME_SQL, [...range, homeCurrency]),
+    database.query<MonthFlow>(SPENDING_SQL, [...range, currency]),
+    database.query<MonthFlow>(INCOME_SQL, [...range, currency]),
     database.query<MonthFlow & {namedAmount: number}>(UPDATES_SQL, range),
   ]);
   const namedParts = updates.some(({namedAmount}) => namedAmount > 0)
     ? await database.query<MonthFlow>(NAMED_PARTS_SQL, range)
     : [];
   const flows = [...spending, ...income, ...updates, ...namedParts];
-  const converter = await queryConverter(
-    database,
-    [homeCurrency, ...flows.map(({currency}) => currency)],
-    ...range,
-  );
-  return calculateMonthBreakdown(month, flows, converter, homeCurrency);
+  const converter =
+    lensConverter ?? (await queryFlowConverter(database, flows, currency));
+  return calculateMonthBreakdown(month, flows, converter, currency);
 };
 
 const queryLatestDayOfKind = (database: Database, kind: string) =>

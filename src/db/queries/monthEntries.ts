@@ -1,8 +1,9 @@
 import type {Day, Month} from '@domain/calendar/day';
 import type {Money} from '@domain/money/money';
+import type {Converter} from '@domain/money/rates';
 import type {Database} from '@interfaces/database';
 import type {SqlRow} from '../sql';
-import {queryHomeAmounts, type ConvertedFlows} from './homeAmounts';
+import {queryConvertedFlows, type ConvertedFlows} from './convertedFlows';
 
 /** One line of the monthly breakdown. */
 export type BreakdownKey =
@@ -44,7 +45,8 @@ export const queryMonthEntries = async (
   database: Database,
   month: Month,
   key: BreakdownKey,
-  homeCurrency: string,
+  currency: string,
+  lensConverter?: Converter,
 ): Promise<ConvertedFlows<MonthEntry>> => {
   const isIncome = 'normalizedSource' in key;
   const params = [
@@ -57,5 +59,5 @@ export const queryMonthEntries = async (
     isIncome ? params : [...params, ...params],
   );
   const entries = rows.map(row => ({...row, isOneOff: row.isOneOff === 1}));
-  return queryHomeAmounts(database, entries, homeCurrency);
+  return queryConvertedFlows(database, entries, currency, lensConverter);
 };

@@ -4,10 +4,11 @@ import type {Account} from '@domain/ledger/account';
 import {compareSortKeys, type Statement} from '@domain/ledger/transaction';
 import {MAX_DAY, MIN_DAY} from '@domain/limits';
 import type {Money} from '@domain/money/money';
+import type {Converter} from '@domain/money/rates';
 import {BURN_WINDOW_DAYS} from '@domain/runway/burn';
 import type {Database} from '@interfaces/database';
 import {queryAccounts} from './accounts';
-import {queryHomeAmounts, type ConvertedFlows} from './homeAmounts';
+import {queryConvertedFlows, type ConvertedFlows} from './convertedFlows';
 import {queryLastStatement} from './statements';
 
 /** `amount` is what is left to name, or negative for a rise. */
@@ -48,7 +49,8 @@ const queryAccountUpdates = async (
 export const queryUnexplainedUpdates = async (
   database: Database,
   month: Month | undefined,
-  homeCurrency: string,
+  currency: string,
+  lensConverter?: Converter,
 ): Promise<ConvertedFlows<UnexplainedUpdate>> => {
   const accounts = (await queryAccounts(database)).filter(({loan}) => !loan);
   const range = month
@@ -58,5 +60,5 @@ export const queryUnexplainedUpdates = async (
     accounts.map(account => queryAccountUpdates(database, account, range)),
   );
   const updates = updateLists.flat().sort(compareSortKeys).reverse();
-  return queryHomeAmounts(database, updates, homeCurrency);
+  return queryConvertedFlows(database, updates, currency, lensConverter);
 };

@@ -13,9 +13,12 @@ export interface MonthFlow extends Money {
   source: string;
 }
 
-/** Amounts are in the home currency; lists descend by amount. */
+/** Amounts are in `currency`; lists descend by amount. */
 export interface MonthBreakdown {
   month: Month;
+  currency: string;
+  /** Whether an amount was converted from another currency. */
+  hasConversions: boolean;
   spending: {categoryId: string | null; amount: number}[];
   /** Falls less rises less named parts. */
   unexplainedAmount: number;
@@ -38,25 +41,27 @@ export const calculateMonthBreakdown = (
   month: Month,
   flows: readonly MonthFlow[],
   converter: Converter,
-  homeCurrency: string,
+  currency: string,
 ): MonthBreakdown => {
   const unrated = {spending: new Set<string>(), income: new Set<string>()};
-  const homeFlows: MonthFlow[] = [];
+  const convertedFlows: MonthFlow[] = [];
   for (const flow of flows) {
-    const amount = converter.convert(flow, homeCurrency, flow.date);
+    const amount = converter.convert(flow, currency, flow.date);
     if (amount === null) {
       unrated[flow.type === 'income' ? 'income' : 'spending'].add(
         flow.currency,
       );
     } else {
-      homeFlows.push({...flow, amount});
+      convertedFlows.push({...flow, amount});
     }
   }
   const getFlows = (type: MonthFlow['type']) =>
-    homeFlows.filter(flow => flow.type === type);
+    convertedFlows.filter(flow => flow.type === type);
 
   return {
     month,
+    currency,
+    hasConversions: convertedFlows.some(flow => flow.currency !== currency),
     spending: sumByKey(getFlows('spending')).map(({key, amount}) => ({
       categoryId: key || null,
       amount,

@@ -5,6 +5,7 @@ import {toMonth, type Month} from '@domain/calendar/day';
 import type {MonthBreakdown} from '@domain/reports/monthBreakdown';
 import {useAppStore} from '@hooks/useAppStore';
 import {useLiveQuery} from '@hooks/useLiveQuery';
+import {useReportCurrency} from '@hooks/useReportCurrency';
 import {assignDistinctTints, type BreakdownRow} from './breakdownRows';
 import {
   BreakdownFigures,
@@ -28,18 +29,25 @@ export const BreakdownReport = ({
 }: BreakdownReportProps) => {
   const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
   const month = selectedMonth ?? latestMonth;
-  const homeCurrency = useAppStore(({settings}) => settings.homeCurrency);
+  const {currency, lensConverter} = useReportCurrency();
   const {hasPrevious, hasNext} = useAppStore(({accounts, today}) => ({
     hasPrevious: accounts.some(({openingDay}) => toMonth(openingDay) < month),
     hasNext: month < toMonth(today) || month < latestMonth,
   }));
-  const query = useLiveQuery(queryMonthBreakdown, month, homeCurrency);
+  const query = useLiveQuery(
+    queryMonthBreakdown,
+    month,
+    currency,
+    lensConverter,
+  );
   return (
     <QueryBoundary query={query}>
       {breakdown => (
         <BreakdownFigures
           {...texts}
           rows={assignDistinctTints(listRows(breakdown))}
+          currency={breakdown.currency}
+          hasConversions={breakdown.hasConversions}
           unratedCurrencies={breakdown.unratedCurrencies[type]}
           header={
             <MonthStepper

@@ -6,7 +6,7 @@ export interface BreakdownRow extends TintedIcon {
   title: string;
   /** Follows the row's share of the month. */
   detail?: string;
-  /** In the home currency. Only a positive amount gets a slice. */
+  /** In the breakdown's currency. Only a positive amount gets a slice. */
   amount: number;
   /** Keeps `tint`, which is otherwise only a preference. */
   hasFixedTint?: boolean;

@@ -54,6 +54,8 @@ const breakdown = {
   share: (percent: number) => (percent < 1 ? 'under 1%' : `${percent}%`),
   unrated: (codes: string[]) =>
     `Amounts in ${codes.join(' and ')} are left out, because there is no rate yet.`,
+  datedRates: 'Other currencies count at the rate of their own day.',
+  latestRates: 'Other currencies count at the latest rate.',
   netTotal: (grossAmount: string, returnedAmount: string) =>
     `${grossAmount} went out and ${returnedAmount} came back.`,
 };

@@ -6,9 +6,9 @@ import {Page} from '@components/templates/Page';
 import {TRANSACTION_ICONS} from '@constants/icons/transactionIcons';
 import {strings} from '@constants/languages';
 import {queryMonthEntries} from '@db/queries/monthEntries';
-import {useAppStore} from '@hooks/useAppStore';
 import {useDaySections} from '@hooks/useDaySections';
 import {useLiveQuery} from '@hooks/useLiveQuery';
+import {useReportCurrency} from '@hooks/useReportCurrency';
 import type {RootScreenProps} from '@interfaces/routes';
 import {formatMonth} from '@utils/formatDate';
 import {TotalCard} from '../partials/TotalCard';
@@ -21,12 +21,13 @@ export const MonthEntriesScreen = ({
   route,
 }: RootScreenProps<'MonthEntries'>) => {
   const {month, title, ...breakdownKey} = route.params;
-  const homeCurrency = useAppStore(({settings}) => settings.homeCurrency);
+  const {currency, lensConverter} = useReportCurrency();
   const query = useLiveQuery(
     queryMonthEntries,
     month,
     breakdownKey,
-    homeCurrency,
+    currency,
+    lensConverter,
   );
   return (
     <Page title={title} subtitle={formatMonth(month)}>

@@ -8,9 +8,9 @@ import {
   queryUnexplainedUpdates,
   type UnexplainedUpdate,
 } from '@db/queries/unexplainedUpdates';
-import {useAppStore} from '@hooks/useAppStore';
 import {useDaySections} from '@hooks/useDaySections';
 import {useLiveQuery} from '@hooks/useLiveQuery';
+import {useReportCurrency} from '@hooks/useReportCurrency';
 import {useQuickActions} from '@hooks/useQuickActions';
 import type {RootScreenProps} from '@interfaces/routes';
 import {formatMonth} from '@utils/formatDate';
@@ -32,8 +32,13 @@ export const UnexplainedSpendingScreen = ({
   route,
 }: RootScreenProps<'UnexplainedSpending'>) => {
   const month = route.params?.month;
-  const homeCurrency = useAppStore(({settings}) => settings.homeCurrency);
-  const query = useLiveQuery(queryUnexplainedUpdates, month, homeCurrency);
+  const {currency, lensConverter} = useReportCurrency();
+  const query = useLiveQuery(
+    queryUnexplainedUpdates,
+    month,
+    currency,
+    lensConverter,
+  );
   const {balance: updateAction} = useQuickActions();
   return (
     <Page

@@ -1,7 +1,7 @@
 import {Amount} from '@components/molecules/Amount';
 import {ListRow, type ListRowProps} from '@components/molecules/ListRow';
 import {strings} from '@constants/languages';
-import type {ConvertedFlow} from '@db/queries/homeAmounts';
+import type {ConvertedFlow} from '@db/queries/convertedFlows';
 import type {Money} from '@domain/money/money';
 import {useLineContext} from '@hooks/useLineContext';
 import {joinCaptions} from '@utils/describeLine';
@@ -18,9 +18,9 @@ export const ConvertedFlowRow = ({
   ...rowProps
 }: ConvertedFlowRowProps) => {
   const {formatForeignAmount} = useLineContext();
-  const {homeMoney} = flow;
-  const currencyCaption = homeMoney
-    ? homeMoney.currency !== flow.currency && formatForeignAmount(flow)
+  const {convertedMoney} = flow;
+  const currencyCaption = convertedMoney
+    ? convertedMoney.currency !== flow.currency && formatForeignAmount(flow)
     : strings.monthEntries.noRate;
   return (
     <ListRow
@@ -28,7 +28,7 @@ export const ConvertedFlowRow = ({
       subtitle={joinCaptions([currencyCaption, ...captions])}
       trailing={
         <Amount
-          money={homeMoney ?? flow}
+          money={convertedMoney ?? flow}
           color={flow.amount < 0 ? 'positive' : 'text'}
         />
       }

@@ -21,6 +21,8 @@ export interface BreakdownTexts {
 
 interface BreakdownFiguresProps extends BreakdownTexts {
   rows: readonly BreakdownRow[];
+  currency: string;
+  hasConversions: boolean;
   unratedCurrencies: string[];
   header: ReactNode;
 }
@@ -35,13 +37,16 @@ const describeRow = ({amount, detail}: BreakdownRow, grossAmount: number) => {
 
 export const BreakdownFigures = ({
   rows,
+  currency,
+  hasConversions,
   unratedCurrencies,
   header,
   totalLabel,
   emptyMonthMessage,
 }: BreakdownFiguresProps) => {
   const navigation = useAppNavigation();
-  const {formatAmount, toHomeMoney} = useLens();
+  const {formatAmount, lens} = useLens();
+  const toMoney = (amount: number) => ({amount, currency});
   const slices = rows.filter(({amount}) => amount > 0);
   const grossAmount = sumAmounts(slices);
   const netAmount = sumAmounts(rows);
@@ -55,7 +60,7 @@ export const BreakdownFigures = ({
             {totalLabel}
           </AppText>
           <Amount
-            money={toHomeMoney(netAmount)}
+            money={toMoney(netAmount)}
             layout="block"
             variant="title"
             isCentered
@@ -64,8 +69,8 @@ export const BreakdownFigures = ({
         {netAmount < grossAmount && (
           <AppText variant="caption" color="textMuted" isCentered>
             {text.netTotal(
-              formatAmount(toHomeMoney(grossAmount)),
-              formatAmount(toHomeMoney(grossAmount - netAmount)),
+              formatAmount(toMoney(grossAmount)),
+              formatAmount(toMoney(grossAmount - netAmount)),
             )}
           </AppText>
         )}
@@ -94,11 +99,16 @@ export const BreakdownFigures = ({
             tint={row.tint}
             title={row.title}
             subtitle={describeRow(row, grossAmount)}
-            trailing={<Amount money={toHomeMoney(row.amount)} />}
+            trailing={<Amount money={toMoney(row.amount)} />}
             onPress={row.onPress}
           />
         ))}
       </RowGroup>
+      {hasConversions && rows.length > 0 && (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {lens === 'days' ? text.datedRates : text.latestRates}
+        </AppText>
+      )}
     </>
   );
 };

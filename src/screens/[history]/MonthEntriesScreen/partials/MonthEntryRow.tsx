@@ -1,7 +1,7 @@
 import {getCategoryIcon} from '@constants/icons/categoryIcons';
 import {TRANSACTION_ICONS} from '@constants/icons/transactionIcons';
 import {strings} from '@constants/languages';
-import type {ConvertedFlow} from '@db/queries/homeAmounts';
+import type {ConvertedFlow} from '@db/queries/convertedFlows';
 import type {MonthEntry} from '@db/queries/monthEntries';
 import {getAccount} from '@domain/ledger/account';
 import {useAppNavigation} from '@hooks/useAppNavigation';

@@ -1,6 +1,6 @@
 import {getAccountIcon} from '@constants/icons/accountIcons';
 import {strings} from '@constants/languages';
-import type {ConvertedFlow} from '@db/queries/homeAmounts';
+import type {ConvertedFlow} from '@db/queries/convertedFlows';
 import type {UnexplainedUpdate} from '@db/queries/unexplainedUpdates';
 import {getAccount, isActive} from '@domain/ledger/account';
 import {useAppNavigation} from '@hooks/useAppNavigation';
