@@ -56,7 +56,7 @@ const CARD_TASKS = Object.entries({
     await app.tapButton('Correct');
     await app.fillField('Amount', '1250');
     await app.tapButton('Save correction');
-    await app.getButton(/^The corrected entry/).waitFor();
+    await app.getButton(/^The original entry/).waitFor();
     await app.tapButton('Back');
     await app.openTab('Home');
   },

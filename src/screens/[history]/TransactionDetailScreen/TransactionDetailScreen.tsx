@@ -16,6 +16,7 @@ import {NamedParts} from './partials/NamedParts';
 import {SideRows} from './partials/SideRows';
 import {StatementRows} from './partials/StatementRows';
 import {Summary} from './partials/Summary';
+import {useFollowCorrection} from './useFollowCorrection';
 
 const TITLES = {
   ...strings.history.kinds,
@@ -31,6 +32,7 @@ export const TransactionDetailScreen = ({
     queryTransactionDetail,
     route.params.transactionId,
   );
+  useFollowCorrection(query.data?.transaction);
   const reversal = useReversal();
   const line = query.data?.line;
   return (
