@@ -43,6 +43,12 @@ const describeUpdateState = (
   return amount > 0 ? text.leftToName(amountText) : text.nowRise(amountText);
 };
 
+const formatPartCategories = (line: HistoryLine, {categories}: LineContext) =>
+  categories
+    .filter(({id}) => line.partCategoryIds.includes(id))
+    .map(({name}) => name)
+    .join(', ');
+
 const describeStatement = (
   line: HistoryLine,
   context: LineContext,
@@ -54,7 +60,10 @@ const describeStatement = (
   }
   const caption = account.loan
     ? text.notSpending
-    : describeUpdateState(line, context);
+    : joinCaptions([
+        describeUpdateState(line, context),
+        formatPartCategories(line, context),
+      ]);
   if (line.wasOpening) {
     return {title: text.formerOpening, caption};
   }

@@ -1,4 +1,5 @@
 import {addEntries, correctEntry, reverseEntries} from '@actions/ledger';
+import {saveNamedPart} from '@actions/namedParts';
 import {queryHistoryPage} from '@db/queries/history';
 import {queryTransactionDetail} from '@db/queries/transactionDetail';
 import {formatMoney} from '@domain/money/formatMoney';
@@ -104,6 +105,18 @@ test('a fall that a late expense explains is no longer called unexplained spendi
   );
 });
 
+test('an update lists the categories of its named parts', async () => {
+  const transactionId = await addEntry({kind: 'balance', balance: 260_000});
+  const part = {transactionId, amount: 10_000, note: '', isOneOff: false};
+
+  await saveNamedPart(runtime, {...part, categoryId: 'housing'});
+  await saveNamedPart(runtime, {...part, categoryId: 'car'});
+
+  expect(await describeHistory()).toContain(
+    'Balance update · €200.00 left to name · Housing, Car',
+  );
+});
+
 test('an adjustment names a correction as its cause', async () => {
   const expense = {kind: 'expense', accountId, amount: 900, date: '2027-03-10'};
   const expenseId = await addEntry(expense);
@@ -171,6 +184,20 @@ test('a payment splits into principal and interest', async () => {
     'Loan €220.00',
     'Interest €30.00',
   ]);
+});
+
+test('the loan side of a payment says what is still owed', async () => {
+  const paymentId = await addEntry({
+    kind: 'payment',
+    amount: 25_000,
+    targetAccountId: await addLoan(),
+    targetAmount: 22_000,
+  });
+  const detail = await queryTransactionDetail(runtime.database, paymentId);
+
+  const [, loanSide] = listSides(detail, getContext());
+
+  expect(loanSide.subtitle).toBe('€5,780.00 owed after this');
 });
 
 test('a payment across currencies gives its interest in the currency of the loan', async () => {

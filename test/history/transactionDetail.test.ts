@@ -1,5 +1,5 @@
 import {archiveAccount} from '@actions/accounts';
-import {addEntries} from '@actions/ledger';
+import {addEntries, reverseEntries} from '@actions/ledger';
 import {queryTransactionDetail} from '@db/queries/transactionDetail';
 import {canCorrect, canName, canReverse} from '@domain/history/historyLine';
 import {
@@ -78,6 +78,45 @@ test('an adjustment links to its cause and to the update that it keeps true', as
     {relation: 'cause', line: {transactionId: expenseId}},
     {relation: 'adjustedUpdate', line: {transactionId: updateId}},
   ]);
+});
+
+describe('an update with late expenses', () => {
+  const addAdjustedUpdate = async expenseCount => {
+    const [updateId] = await addEntries(runtime, [
+      {kind: 'balance', accountId, date, balance: 260_000},
+    ]);
+    for (let index = 0; index < expenseCount; index++) {
+      await addEntries(runtime, [
+        {kind: 'expense', accountId, date: '2027-03-10', amount: 900},
+      ]);
+    }
+    return updateId;
+  };
+
+  test('links to its adjustment', async () => {
+    const updateId = await addAdjustedUpdate(1);
+
+    expect((await queryDetail(updateId)).links).toMatchObject([
+      {relation: 'receivedAdjustment', line: {amount: 900, status: 'active'}},
+    ]);
+  });
+
+  test('opens with more adjustments than a page of History holds', async () => {
+    const updateId = await addAdjustedUpdate(55);
+
+    expect((await queryDetail(updateId)).line.transactionId).toBe(updateId);
+  });
+
+  test('shows its adjustment as reversed once it is reversed', async () => {
+    const updateId = await addAdjustedUpdate(1);
+
+    await reverseEntries(runtime, [updateId]);
+
+    expect((await queryDetail(updateId)).links).toMatchObject([
+      {relation: 'reversal', line: {amount: 39_100}},
+      {relation: 'receivedAdjustment', line: {status: 'reversed'}},
+    ]);
+  });
 });
 
 test('an expense has no link to a receipt that no longer exists', async () => {

@@ -12,15 +12,22 @@ import {querySearchConditions} from './historySearch';
 
 const PAGE_SIZE = 50;
 
-type HistoryRow = SqlRow<Omit<HistoryLine, 'balance' | 'foreignMoney'>> & {
+type HistoryRow = SqlRow<
+  Omit<HistoryLine, 'balance' | 'foreignMoney' | 'partCategoryIds'>
+> & {
+  /** Comma-separated. */
+  partCategoryIds: string | null;
   foreignAmount: number;
   foreignCurrency: string | null;
 };
 
+// An update's reversal also cancels its adjustments, so they share its status.
+const SUBJECT_ID_SQL = 'COALESCE(entry.adjustsId, entry.id)';
+
 const STATUS_SQL = `CASE
-  WHEN NOT EXISTS (SELECT 1 FROM transactions WHERE reversesId = entry.id)
+  WHEN NOT EXISTS (SELECT 1 FROM transactions WHERE reversesId = ${SUBJECT_ID_SQL})
     THEN CASE WHEN entry.correctsId IS NULL THEN 'active' ELSE 'correction' END
-  WHEN EXISTS (SELECT 1 FROM transactions WHERE correctsId = entry.id) THEN 'corrected'
+  WHEN EXISTS (SELECT 1 FROM transactions WHERE correctsId = ${SUBJECT_ID_SQL}) THEN 'corrected'
   ELSE 'reversed' END`;
 
 const WAS_OPENING_SQL = `CASE WHEN line.amount = line.statedBalance
@@ -46,6 +53,8 @@ const LINES_SQL = `
       FROM transactions WHERE id = entry.causeId) AS causeKind,
     CASE WHEN kind IN ('transfer', 'payment', 'reversal') THEN (SELECT MAX(+accountId)
       FROM lines WHERE transactionId = entry.id AND id != line.id) END AS otherAccountId,
+    CASE kind WHEN 'balance' THEN (SELECT GROUP_CONCAT(categoryId)
+      FROM named_parts WHERE transactionId = entry.id) END AS partCategoryIds,
     ${STATUS_SQL} AS status,
     ${WAS_OPENING_SQL} AS wasOpening,
     ${selectStatementColumn('difference')},
@@ -57,6 +66,7 @@ const toHistoryLine = (row: HistoryRow, balance: number): HistoryLine => ({
   balance,
   isOneOff: row.isOneOff === 1,
   wasOpening: row.wasOpening === 1,
+  partCategoryIds: row.partCategoryIds?.split(',') ?? [],
   foreignMoney: row.foreignCurrency
     ? {amount: row.foreignAmount, currency: row.foreignCurrency}
     : null,

@@ -13,7 +13,8 @@ export type LinkRelation =
   | 'correction'
   | 'cause'
   | 'adjustedUpdate'
-  | 'adjustment';
+  | 'adjustment'
+  | 'receivedAdjustment';
 
 export interface TransactionDetail {
   transaction: StoredTransaction;
@@ -26,6 +27,9 @@ export interface TransactionDetail {
   /** Null if the receipt has been deleted. */
   receiptId: string | null;
 }
+
+/** Keeps the linked lines within one page of History. */
+const MAX_RECEIVED_ADJUSTMENT_COUNT = 20;
 
 const queryLinkedIds = async (
   database: Database,
@@ -40,6 +44,11 @@ const queryLinkedIds = async (
     "SELECT id FROM transactions WHERE kind = 'adjustment' AND causeId = ?",
     [id],
   );
+  const receivedAdjustments = await database.query<{id: number}>(
+    `SELECT id FROM transactions WHERE date = ? AND adjustsId = ?
+    ORDER BY id DESC LIMIT ${MAX_RECEIVED_ADJUSTMENT_COUNT}`,
+    [transaction.date, id],
+  );
   const linkedIds: [LinkRelation, number | null][] = [
     ['original', reversesId ?? transaction.correctsId],
     ['reversal', transaction.reversedById],
@@ -49,6 +58,9 @@ const queryLinkedIds = async (
   ];
   adjustments.forEach(adjustment =>
     linkedIds.push(['adjustment', adjustment.id]),
+  );
+  receivedAdjustments.forEach(adjustment =>
+    linkedIds.push(['receivedAdjustment', adjustment.id]),
   );
   return linkedIds.flatMap(([relation, transactionId]) =>
     transactionId === null ? [] : {relation, transactionId},

@@ -55,6 +55,8 @@ export interface HistoryLine extends HistoryCursor, Money {
   /** An active statement's reconciliation, including adjustments; otherwise 0. */
   difference: number;
   namedAmount: number;
+  /** The category of each named part. */
+  partCategoryIds: string[];
 }
 
 export interface HistoryPage {

@@ -7,6 +7,7 @@ import {useLineContext} from '@hooks/useLineContext';
 import {describeLine} from '@utils/describeLine';
 import {RunwayPreview} from '../RunwayPreview';
 import {Sheet} from '../Sheet';
+import {AdjustmentNotice} from './AdjustmentNotice';
 import type {Reversal} from './useReversal';
 
 const text = strings.history.reversal;
@@ -18,7 +19,7 @@ export const ReversalSheet = ({reversal}: {reversal: Reversal}) => {
   if (!preview) {
     return null;
   }
-  const {line, runway, error} = preview;
+  const {line, runway, adjustments, error} = preview;
   const {formatAmount} = context;
   return (
     <Sheet
@@ -46,6 +47,12 @@ export const ReversalSheet = ({reversal}: {reversal: Reversal}) => {
               )}
             />
           )}
+          {adjustments?.map(adjustment => (
+            <AdjustmentNotice
+              key={adjustment.accountId}
+              adjustment={adjustment}
+            />
+          ))}
           <RunwayPreview runway={runway} />
           <Button
             label={text.confirm}

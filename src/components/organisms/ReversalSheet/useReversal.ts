@@ -2,6 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {previewChanges, reverseEntries} from '@actions/ledger';
 import {strings} from '@constants/languages';
 import type {HistoryLine} from '@domain/history/historyLine';
+import type {Line} from '@domain/ledger/transaction';
 import type {CurrentRunway} from '@domain/runway/countdown';
 import {useAction} from '@hooks/useAction';
 import {useAppNavigation} from '@hooks/useAppNavigation';
@@ -10,6 +11,8 @@ import {useRuntime} from '@hooks/useRuntime';
 interface ReversalPreview {
   line: HistoryLine;
   runway?: CurrentRunway;
+  /** The account lines that would keep later stated balances true. */
+  adjustments?: Line[];
   /** Why the reversal was, or would be, refused. */
   error?: unknown;
 }
@@ -34,10 +37,13 @@ export const useReversal = () => {
   const requestReversal = useCallback(
     async (line: HistoryLine) => {
       try {
-        const {runway} = await previewChanges(runtime, [
+        const {plan, runway} = await previewChanges(runtime, [
           {originalId: line.transactionId},
         ]);
-        setPreview({line, runway});
+        const adjustments = plan.transactions
+          .filter(({kind}) => kind === 'adjustment')
+          .map(({lines}) => lines[0]);
+        setPreview({line, runway, adjustments});
       } catch (error) {
         setPreview({line, error});
       }

@@ -17,7 +17,7 @@ export const history = {
   to: (name: string) => `To ${name}`,
   from: (name: string) => `From ${name}`,
   paymentTo: (name: string) => `Payment on ${name}`,
-  paymentFrom: (name: string) => `Paid off from ${name}`,
+  paymentFrom: (name: string) => `Payment from ${name}`,
   inCurrency: (code: string) => `In ${code}`,
   opening: 'Starting balance',
   debtOpening: 'Owed at the start',
@@ -85,6 +85,12 @@ export const history = {
       'The balance you entered is withdrawn. It stays in History, but no longer counts in your figures.',
     namedParts: (amount: string) =>
       `Its named parts, ${amount} in all, are removed too.`,
+    keptBalance: (accountName: string, day: string) =>
+      `The ${accountName} balance you entered for ${day} stays as it is.`,
+    moreUnexplained: (amount: string) =>
+      `Unexplained spending goes up by ${amount}.`,
+    lessUnexplained: (amount: string) =>
+      `Unexplained spending goes down by ${amount}.`,
     confirm: 'Reverse it',
     cancel: 'Keep it',
     done: 'Entry reversed',

@@ -9,6 +9,7 @@ import {strings} from '@constants/languages';
 import type {TransactionDetail} from '@db/queries/transactionDetail';
 import type {HistoryLine} from '@domain/history/historyLine';
 import {getAccount} from '@domain/ledger/account';
+import {toStatedMoney} from '@domain/ledger/statedBalance';
 import type {Money} from '@domain/money/money';
 import {describeLine, type LineContext} from '@utils/describeLine';
 
@@ -17,10 +18,10 @@ export interface Side extends TintedIcon {
   /** Negative on the side that the money left. */
   money: Money;
   /** An account's running balance. */
-  balance?: Money;
+  subtitle?: string;
 }
 
-const {worldNames} = strings.transactionDetail;
+const {balanceAfter, owedAfter, worldNames} = strings.transactionDetail;
 
 /** Names the world account after what it stands for in `line`'s transaction. */
 const describeWorld = (
@@ -77,7 +78,10 @@ export const listSides = (
         ...getAccountIcon(account),
         title: account.name,
         money: {amount, currency},
-        balance: {amount: balance, currency},
+        subtitle:
+          account.kind === 'debt' && balance <= 0
+            ? owedAfter(context.formatAmount(toStatedMoney(account, balance)))
+            : balanceAfter(context.formatAmount({amount: balance, currency})),
       };
     },
   );

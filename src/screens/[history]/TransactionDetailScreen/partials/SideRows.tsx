@@ -16,15 +16,13 @@ export const SideRows = (detail: TransactionDetail) => {
       <SectionTitle title={text.sidesTitle} />
       <RowGroup>
         {listSides(detail, context).map(
-          ({icon, tint, title, money, balance}, index) => (
+          ({icon, tint, title, subtitle, money}, index) => (
             <ListRow
               key={index}
               icon={icon}
               tint={tint}
               title={money.amount < 0 ? history.from(title) : history.to(title)}
-              subtitle={
-                balance && text.balanceAfter(context.formatAmount(balance))
-              }
+              subtitle={subtitle}
               trailing={
                 <Amount money={{...money, amount: Math.abs(money.amount)}} />
               }
