@@ -1,3 +1,4 @@
+import {strings} from '@constants/languages';
 import {CURRENCIES, getCurrency, type Currency} from '@data/currencies';
 import {groupBy} from '@domain/collections';
 import {getAmountRanges, splitSearchTerms} from '@domain/history/searchTerms';
@@ -18,6 +19,25 @@ const NAMES_SQL = `
   UNION ALL SELECT 'category', name, CAST(rowid AS TEXT), '' FROM categories
   UNION ALL SELECT 'part', note, GROUP_CONCAT(rowid), '' FROM named_parts GROUP BY note`;
 
+/** The titles that lines get from their kind, each with its condition. */
+const TITLE_CONDITIONS = [
+  ...Object.entries(strings.history.kinds).map(([kind, title]) => ({
+    title,
+    sql: `entry.kind = '${kind}'`,
+  })),
+  {
+    title: strings.history.fall,
+    sql: `line.amount < 0 AND line.amount != line.statedBalance
+      AND line.accountId NOT IN (SELECT id FROM loans)`,
+  },
+];
+
+// A word must start with `term`, so that "fun" does not find every refund.
+const buildTitleMatches = (term: string) =>
+  TITLE_CONDITIONS.filter(({title}) =>
+    splitSearchTerms(title).some(word => word.startsWith(term)),
+  ).map(({sql}) => sql);
+
 const buildAmountMatches = (
   term: string,
   amountColumn: string,
@@ -33,7 +53,7 @@ const buildAmountMatches = (
       ),
   );
 
-/** Only integers and shipped currency codes are inlined; `term` is bound. */
+/** Only integers, kinds and shipped currency codes are inlined; `term` is bound. */
 const buildTermCondition = (term: string, names: NameRow[]): SqlStatement => {
   const findRowIds = (type: NameRow['type']) =>
     names
@@ -52,6 +72,7 @@ const buildTermCondition = (term: string, names: NameRow[]): SqlStatement => {
   const matches = [
     'INSTR(entry.normalizedNote, ?)',
     'INSTR(entry.normalizedSource, ?)',
+    ...buildTitleMatches(term),
     accountRowIds && `line.accountId IN ${accountIds}`,
     accountRowIds &&
       `entry.kind IN ('transfer', 'payment', 'reversal') AND EXISTS (SELECT 1 FROM lines
