@@ -57,6 +57,8 @@ export type RootStackParams = {
   ArchiveAccount: {accountId: string};
   CheckIn: undefined;
   RunwayDetail: undefined;
+  /** The menu's Streak screen, pushed over whatever a reminder interrupts. */
+  StreakDetail: undefined;
   UpdateBalance: (EntryEditorParams & {date?: Day}) | undefined;
 
   // Entries and debts

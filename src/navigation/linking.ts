@@ -37,7 +37,7 @@ const getUrlRoute = (url: string): EntryRoute | null => {
     case 'check-in':
       return {name: 'CheckIn'};
     case 'streak':
-      return {name: 'Menu', params: {screen: 'Streak'}};
+      return {name: 'StreakDetail'};
     case 'receipt':
       return id ? {name: 'ReceiptDetail', params: {receiptId: id}} : null;
     case 'account':

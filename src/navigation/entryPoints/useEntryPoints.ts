@@ -1,19 +1,14 @@
 import {CommonActions, StackActions} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
+import {Keyboard} from 'react-native';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useRuntime} from '@hooks/useRuntime';
 import {getEntryRoute, type EntryRequest, type EntryRoute} from '../linking';
 import {useCopiedLinkOffer} from './useCopiedLinkOffer';
 
-const toNavigationAction = ({name, params}: EntryRoute) => {
-  if (name === 'Menu') {
-    return StackActions.popTo(name, params);
-  }
-  // `navigate` would overwrite the params of an open screen with the same name.
-  return params
-    ? StackActions.push(name, params)
-    : CommonActions.navigate(name);
-};
+// `navigate` would overwrite the params of an open screen with the same name.
+const toNavigationAction = ({name, params}: EntryRoute) =>
+  params ? StackActions.push(name, params) : CommonActions.navigate(name);
 
 /** Call it after onboarding: entry events are buffered until it subscribes. */
 export const useEntryPoints = (): void => {
@@ -30,6 +25,7 @@ export const useEntryPoints = (): void => {
           .getState()
           .accounts.some(({id}) => id === route.params?.accountId);
       if (route && !isAccountMissing) {
+        Keyboard.dismiss();
         navigation.dispatch(toNavigationAction(route));
       }
     },
