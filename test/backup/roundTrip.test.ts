@@ -151,7 +151,8 @@ describe('backup', () => {
 
   test('is recorded once it is shared', async () => {
     const runtime = await createSmallRuntime();
-    await shareBackup(runtime, {shareFiles: async () => true});
+    const path = await createBackup(runtime);
+    await shareBackup(runtime, {shareFiles: async () => true}, path);
     expect(runtime.store.getState().settings.lastBackupAt).toBe(
       runtime.services.getNow(),
     );
@@ -160,7 +161,8 @@ describe('backup', () => {
   test('is not recorded when the share sheet is cancelled', async () => {
     const runtime = await createSmallRuntime();
     const expectedState = runtime.store.getState();
-    await shareBackup(runtime, {shareFiles: async () => false});
+    const path = await createBackup(runtime);
+    await shareBackup(runtime, {shareFiles: async () => false}, path);
     expect(runtime.store.getState()).toBe(expectedState);
   });
 });

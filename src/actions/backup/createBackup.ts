@@ -119,10 +119,9 @@ export const createBackup = (
 export const shareBackup = async (
   runtime: Runtime,
   sharing: Sharing,
-  onProgress?: ProgressListener,
+  path: string,
 ): Promise<boolean> => {
   const lastBackupAt = runtime.services.getNow();
-  const path = await createBackup(runtime, onProgress);
   const isShared = await sharing.shareFiles([path], 'application/octet-stream');
   if (isShared) {
     await updateSettings(runtime, {lastBackupAt});

@@ -2,20 +2,21 @@ import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpF
 import {faReceipt} from '@fortawesome/free-solid-svg-icons/faReceipt';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {faWallet} from '@fortawesome/free-solid-svg-icons/faWallet';
-import {shareBackup} from '@actions/backup/createBackup';
+import {createBackup, shareBackup} from '@actions/backup/createBackup';
 import {Button} from '@components/atoms/Button';
 import {ListRow} from '@components/molecules/ListRow';
 import {Notice} from '@components/molecules/Notice';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionTitle} from '@components/molecules/SectionTitle';
-import {TaskProgress} from '@components/molecules/TaskProgress';
+import {
+  ProgressSheet,
+  useProgressSheet,
+} from '@components/organisms/ProgressSheet';
 import {RestoreButton} from '@components/organisms/RestoreButton';
-import {Sheet} from '@components/organisms/Sheet';
 import {Page} from '@components/templates/Page';
 import {PageScroll} from '@components/templates/PageScroll';
 import {strings} from '@constants/languages';
 import {useAction} from '@hooks/useAction';
-import {useProgress} from '@hooks/useProgress';
 import {useRuntime} from '@hooks/useRuntime';
 import {LastBackupCard} from './partials/LastBackupCard';
 
@@ -23,13 +24,15 @@ const {backup} = strings;
 
 export const BackupScreen = () => {
   const runtime = useRuntime();
-  const {runAction, isRunning} = useAction();
-  const {percent, runWithProgress, cancelTask} = useProgress();
+  const {runAction} = useAction();
+  const {runInSheet, sheetProps} = useProgressSheet();
   const startBackup = () =>
     runAction(async () => {
-      const isShared = await runWithProgress(onProgress =>
-        shareBackup(runtime, runtime.services.sharing, onProgress),
+      const path = await runInSheet(onProgress =>
+        createBackup(runtime, onProgress),
       );
+      const isShared =
+        path && (await shareBackup(runtime, runtime.services.sharing, path));
       return isShared
         ? {message: backup.created, detail: backup.createdDetail}
         : undefined;
@@ -39,14 +42,11 @@ export const BackupScreen = () => {
       title={backup.title}
       subtitle={backup.subtitle}
       footer={
-        <>
-          <Button
-            label={backup.create}
-            icon={faArrowUpFromBracket}
-            onPress={startBackup}
-          />
-          <RestoreButton />
-        </>
+        <Button
+          label={backup.create}
+          icon={faArrowUpFromBracket}
+          onPress={startBackup}
+        />
       }>
       <PageScroll>
         <LastBackupCard />
@@ -57,14 +57,9 @@ export const BackupScreen = () => {
           <ListRow icon={faSliders} tint="violet" {...backup.contents.habit} />
         </RowGroup>
         <Notice message={backup.privacyHint} />
+        <RestoreButton />
       </PageScroll>
-      <Sheet title={backup.creating} isOpen={isRunning} onClose={cancelTask}>
-        <TaskProgress
-          label={backup.creating}
-          percent={percent}
-          onCancel={cancelTask}
-        />
-      </Sheet>
+      <ProgressSheet title={backup.creating} {...sheetProps} />
     </Page>
   );
 };

@@ -14,13 +14,14 @@ import {ListRow} from '@components/molecules/ListRow';
 import {Notice} from '@components/molecules/Notice';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionTitle} from '@components/molecules/SectionTitle';
-import {TaskProgress} from '@components/molecules/TaskProgress';
-import {Sheet} from '@components/organisms/Sheet';
+import {
+  ProgressSheet,
+  useProgressSheet,
+} from '@components/organisms/ProgressSheet';
 import {Page} from '@components/templates/Page';
 import {PageScroll} from '@components/templates/PageScroll';
 import {strings} from '@constants/languages';
 import {useAction} from '@hooks/useAction';
-import {useProgress} from '@hooks/useProgress';
 import {useRuntime} from '@hooks/useRuntime';
 import type {RootScreenProps} from '@interfaces/routes';
 
@@ -57,13 +58,13 @@ type ExportFormat = keyof typeof FORMATS;
 
 export const ExportScreen = ({navigation}: RootScreenProps<'Export'>) => {
   const runtime = useRuntime();
-  const {runAction, isRunning} = useAction();
-  const {percent, runWithProgress, cancelTask} = useProgress();
+  const {runAction} = useAction();
+  const {runInSheet, sheetProps} = useProgressSheet();
 
   const startExport = (format: ExportFormat) =>
     runAction(async () => {
       const {writeFile, mimeType} = FORMATS[format];
-      const path = await runWithProgress(onProgress =>
+      const path = await runInSheet(onProgress =>
         writeFile(runtime, onProgress),
       );
       const isShared =
@@ -101,16 +102,7 @@ export const ExportScreen = ({navigation}: RootScreenProps<'Export'>) => {
           }}
         />
       </PageScroll>
-      <Sheet
-        title={dataExport.progressTitle}
-        isOpen={isRunning}
-        onClose={cancelTask}>
-        <TaskProgress
-          label={dataExport.progressTitle}
-          percent={percent}
-          onCancel={cancelTask}
-        />
-      </Sheet>
+      <ProgressSheet title={dataExport.progressTitle} {...sheetProps} />
     </Page>
   );
 };

@@ -1,0 +1,2 @@
+export {ProgressSheet} from './ProgressSheet';
+export {useProgressSheet} from './useProgressSheet';
