@@ -34,6 +34,18 @@ test('changed settings survive a restart', async ({app, page}) => {
   }
 });
 
+test('a change of cadence reports the recounted streak', async ({
+  app,
+  page,
+}) => {
+  await app.openSample('four-weeks');
+  await app.openMenuItem('Settings');
+
+  await selectSetting({app, page}, 'Check-in rhythm', 'Monthly');
+
+  await expect(app.getToast()).toContainText('Streak 4 weeks → 2 months');
+});
+
 test('switching reminders off cancels the scheduled ones', async ({
   app,
   page,

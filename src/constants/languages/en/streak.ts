@@ -40,6 +40,7 @@ export const streak = {
   weekOf: (date: string) => `Week of ${date}`,
   weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   cadenceHint: 'Changing it recounts your history. Nothing is lost.',
+  cadenceChanged: 'Rhythm changed',
   reminder: 'Reminder',
   reminderOff: 'Switched off',
   reminderTime: (time: string, cadence: Cadence) =>

@@ -1,6 +1,5 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {StyleSheet, View} from 'react-native';
-import {updateSettings} from '@actions/settings';
 import {AppText} from '@components/atoms/AppText';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {ListRow} from '@components/molecules/ListRow';
@@ -9,10 +8,9 @@ import {SectionTitle} from '@components/molecules/SectionTitle';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
 import {CADENCES} from '@domain/settings/settings';
-import {useAction} from '@hooks/useAction';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
-import {useRuntime} from '@hooks/useRuntime';
+import {useChangeCadence} from '@hooks/useChangeCadence';
 
 const text = strings.streak;
 const CADENCE_OPTIONS = CADENCES.map(value => ({
@@ -21,9 +19,8 @@ const CADENCE_OPTIONS = CADENCES.map(value => ({
 }));
 
 export const CadencePanel = () => {
-  const runtime = useRuntime();
   const navigation = useAppNavigation();
-  const {runAction} = useAction();
+  const changeCadence = useChangeCadence();
   const settings = useAppStore(state => state.settings);
   return (
     <>
@@ -34,9 +31,7 @@ export const CadencePanel = () => {
             label={strings.settings.cadence}
             options={CADENCE_OPTIONS}
             value={settings.cadence}
-            onChange={cadence =>
-              runAction(() => updateSettings(runtime, {cadence}))
-            }
+            onChange={changeCadence}
           />
           <AppText variant="caption" color="textMuted">
             {text.cadenceHint}

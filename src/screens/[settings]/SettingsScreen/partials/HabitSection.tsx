@@ -8,6 +8,7 @@ import {SectionTitle} from '@components/molecules/SectionTitle';
 import {SwitchRow} from '@components/molecules/SwitchRow';
 import {strings} from '@constants/languages';
 import {CADENCES} from '@domain/settings/settings';
+import {useChangeCadence} from '@hooks/useChangeCadence';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import {useRuntime} from '@hooks/useRuntime';
 import {useSettings} from '../useSettings';
@@ -20,6 +21,7 @@ const STALE_DAY_COUNTS = [7, 14, 30, 45, 60, 90];
 export const HabitSection = () => {
   const {services} = useRuntime();
   const {settings, saveSettings} = useSettings();
+  const changeCadence = useChangeCadence();
   // A return from the system's settings increments the revision, which reruns this.
   const {data: permission} = useLiveQuery(
     useCallback(() => services.notifier.getPermission(), [services]),
@@ -36,7 +38,7 @@ export const HabitSection = () => {
           values={CADENCES}
           value={settings.cadence}
           describeValue={cadence => strings.onboarding.cadences[cadence]}
-          onSelect={cadence => saveSettings({cadence})}
+          onSelect={changeCadence}
         />
         <ChoiceRow
           icon={faRotate}
