@@ -1,21 +1,24 @@
 import {nativeModules} from '../support/nativeModules';
 import {pickDocument} from '@device/documentPicker';
+import {files} from '@device/files';
 import {pickImage} from '@device/imagePicker';
+import {writeExternalFile} from '../support/fileSystemModule';
 
 describe('pickDocument', () => {
-  const {pick, keepLocalCopy} = nativeModules.RNDocumentPicker;
+  const {pick} = nativeModules.RNDocumentPicker;
 
   beforeEach(() => {
     pick.mockResolvedValue([{uri: 'content://drive/1', name: 'Račun.pdf'}]);
   });
 
-  it('returns a local copy with the original name', async () => {
-    keepLocalCopy.mockResolvedValue([
-      {status: 'success', localUri: 'file:///copy'},
-    ]);
+  it('returns a copy in the file storage, with the original name', async () => {
+    writeExternalFile('drive/1', 'pdf');
 
-    expect(await pickDocument('pdf')).toEqual({
-      uri: 'file:///copy',
+    const document = await pickDocument('pdf');
+
+    const [path] = await files.listFiles('cache/incoming');
+    expect(document).toEqual({
+      uri: await files.getUri(path),
       name: 'Račun.pdf',
     });
   });
@@ -32,12 +35,8 @@ describe('pickDocument', () => {
     await expect(pickDocument('any')).rejects.toEqual({code: 'NULL_PRESENTER'});
   });
 
-  it('rejects when the copy fails', async () => {
-    keepLocalCopy.mockResolvedValue([
-      {status: 'error', copyError: 'disk full'},
-    ]);
-
-    await expect(pickDocument('pdf')).rejects.toThrow('disk full');
+  it('rejects when the picked file is unreadable', async () => {
+    await expect(pickDocument('pdf')).rejects.toThrow('ENOENT');
   });
 });
 

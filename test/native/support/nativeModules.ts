@@ -65,7 +65,7 @@ export const nativeModules = Object.assign(NativeModules, {
   RNCWebViewModule: createModule({
     shouldStartLoadWithLockIdentifier: jest.fn(),
   }),
-  RNDocumentPicker: createModule({keepLocalCopy: jest.fn(), pick: jest.fn()}),
+  RNDocumentPicker: createModule({pick: jest.fn()}),
   RNGetRandomValues: createModule({
     getRandomBase64: byteCount => randomBytes(byteCount).toString('base64'),
   }),
