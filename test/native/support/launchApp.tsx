@@ -8,8 +8,9 @@ import {addTestAccount, createTestRuntime} from '../../support/testRuntime';
 // The driver starts one queued statement per event loop turn.
 const IDLE_TURN_COUNT = 10;
 
+export const httpAdapter = jest.fn(() => Promise.reject(new Error('offline')));
 // The backend client copies these defaults when index.js creates it.
-axios.defaults.adapter = () => Promise.reject(new Error('offline'));
+axios.defaults.adapter = httpAdapter;
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../../index');
