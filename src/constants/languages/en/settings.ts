@@ -94,6 +94,11 @@ export const settings = {
         subtitle:
           'Requests for rates, and a receipt’s code or PDF to read its items. Neither is kept.',
       },
+      scanner: {
+        title: 'The QR reader is Google’s ML Kit',
+        subtitle:
+          'It reads codes on this phone. It sends Google device and usage statistics, never a picture.',
+      },
     },
     creditsTitle: 'With thanks to',
     credits: {

@@ -1,8 +1,9 @@
 import {faFont} from '@fortawesome/free-solid-svg-icons/faFont';
 import {faIcons} from '@fortawesome/free-solid-svg-icons/faIcons';
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
+import {faQrcode} from '@fortawesome/free-solid-svg-icons/faQrcode';
 import {faServer} from '@fortawesome/free-solid-svg-icons/faServer';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Badge} from '@components/atoms/Badge';
 import {BrandMark} from '@components/atoms/BrandMark';
@@ -35,6 +36,9 @@ export const AboutScreen = () => (
       <RowGroup>
         <ListRow icon={faLock} tint="green" {...about.privacy.stored} />
         <ListRow icon={faServer} tint="blue" {...about.privacy.sent} />
+        {Platform.OS === 'android' && (
+          <ListRow icon={faQrcode} tint="orange" {...about.privacy.scanner} />
+        )}
       </RowGroup>
       <SectionTitle title={about.creditsTitle} />
       <RowGroup>
