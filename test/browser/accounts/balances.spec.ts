@@ -37,7 +37,7 @@ test('a newcomer is led to an earlier balance, which has no undo', async ({
 }) => {
   await openBalanceForm(app, 'first-day');
 
-  await app.tapButton('Enter an earlier balance');
+  await app.tapButton('Add an earlier balance');
   await expect(app.getText(/becomes its starting balance/)).toBeVisible();
   await app.fillField(PAST_BALANCE_LABEL, '3300');
   await app.fillField('Income from then until 16 June', '1200');

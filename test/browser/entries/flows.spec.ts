@@ -5,7 +5,7 @@ const getCategory = (page, name) =>
 
 const selectCurrency = async (app, code) => {
   await app.tapButton(/^Currency: /);
-  await app.getSheet().getByLabel('Search by name, code or symbol').fill(code);
+  await app.getSheet().getByLabel('Name, code or symbol').fill(code);
   await app.getSheet().getByRole('radio').first().click();
   await app.getSheet().waitFor({state: 'detached'});
 };

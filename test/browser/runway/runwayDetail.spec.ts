@@ -22,7 +22,7 @@ test('without a runway, the button leads to an earlier balance', async ({
   await app.openSample('first-day');
   await app.getHeadline().click();
 
-  await app.tapButton('Enter an earlier balance');
+  await app.tapButton('Add an earlier balance');
   await app.fillField('What did the account hold?', '4500');
   await app.tapButton('Save balance');
 

@@ -1,4 +1,5 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
+import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {View} from 'react-native';
 import {RADIUS} from '@constants/theme/metrics';
 import {createStylesHook} from '@hooks/useColors';
@@ -10,12 +11,15 @@ interface ChipProps extends TouchableProps {
   label: string;
   icon?: IconDefinition;
   isSelected?: boolean;
+  /** Ends with a chevron, for a chip that opens a list of options. */
+  hasOptions?: boolean;
 }
 
 export const Chip = ({
   label,
   icon,
   isSelected,
+  hasOptions,
   ...touchableProps
 }: ChipProps) => {
   const styles = useStyles();
@@ -31,13 +35,14 @@ export const Chip = ({
           style={styles.label}>
           {label}
         </AppText>
+        {hasOptions && <Icon icon={faChevronDown} color={color} size={10} />}
       </View>
     </Touchable>
   );
 };
 
 const useStyles = createStylesHook(colors => ({
-  target: {justifyContent: 'center', maxWidth: 240},
+  target: {flexShrink: 1, justifyContent: 'center', maxWidth: 240},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

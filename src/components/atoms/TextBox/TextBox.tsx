@@ -42,7 +42,7 @@ export const TextBox = ({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, style]}
+        style={[styles.input, !inputProps.value && styles.emptyInput, style]}
         {...inputProps}
       />
       {trailing}

@@ -35,4 +35,6 @@ export const useTextBoxStyles = createStylesHook(colors => ({
     fontSize: 16,
     color: colors.text,
   },
+  // A lighter weight tells a placeholder from a value.
+  emptyInput: {fontFamily: FONTS.regular},
 }));

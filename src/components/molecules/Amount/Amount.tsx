@@ -41,10 +41,12 @@ export const Amount = ({
   const {formatAmount, formatWorth} = useLens();
   const amountText = formatAmount(money, isSigned);
   const worthText = isRate ? null : formatWorth(money);
+  const testID = isRate ? 'rate' : 'amount';
 
   if (layout === 'inline') {
     return (
       <AppText
+        testID={testID}
         variant={variant}
         color={color}
         isCentered={isCentered}
@@ -57,6 +59,7 @@ export const Amount = ({
   return (
     <View style={styles[layout]}>
       <FigureText
+        testID={testID}
         variant={variant}
         color={color}
         isCentered={isCentered}

@@ -1,4 +1,3 @@
-import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {faPlusMinus} from '@fortawesome/free-solid-svg-icons/faPlusMinus';
 import {useController, type FieldValues} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
@@ -68,6 +67,7 @@ export const AmountField = <Values extends FieldValues, Output>({
       <TextBox
         ref={field.ref}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message}
         value={amountText}
         onChangeText={changeText}
         onBlur={field.onBlur}
@@ -95,7 +95,7 @@ export const AmountField = <Values extends FieldValues, Output>({
             {onCurrencyPress ? (
               <Chip
                 label={currency}
-                icon={faChevronDown}
+                hasOptions
                 aria-label={text.changeCurrency(currency)}
                 onPress={onCurrencyPress}
               />

@@ -44,7 +44,7 @@ export const IconGridCell = ({
         <AppText
           variant="small"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.2}
           isCentered
           style={styles.label}>
           {label}
@@ -55,7 +55,12 @@ export const IconGridCell = ({
 };
 
 const useStyles = createStylesHook(colors => ({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm},
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: 6,
+  },
   cell: {
     alignItems: 'center',
     gap: SPACING.xs,
@@ -67,5 +72,6 @@ const useStyles = createStylesHook(colors => ({
   },
   compactCell: {width: '20%'},
   selectedCell: {borderColor: colors.selection},
-  label: {alignSelf: 'stretch'},
+  // Keeps an eleven-letter word whole in a quarter of a 320-point screen.
+  label: {alignSelf: 'stretch', letterSpacing: -0.2},
 }));

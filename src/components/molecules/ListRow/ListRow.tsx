@@ -1,12 +1,13 @@
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Icon} from '@components/atoms/Icon';
 import {IconTile} from '@components/atoms/IconTile';
 import {Touchable, type TouchableProps} from '@components/atoms/Touchable';
 import type {TintedIcon} from '@constants/icons/tintedIcon';
 import {SPACING} from '@constants/theme/metrics';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 
 export interface ListRowProps
   extends Partial<TintedIcon>, Omit<TouchableProps, 'children' | 'onPress'> {
@@ -18,6 +19,8 @@ export interface ListRowProps
   trailing?: ReactNode;
   onPress?(): void;
 }
+
+const MIN_TEXTS_WIDTH = 92;
 
 export const ListRow = ({
   icon,
@@ -32,19 +35,32 @@ export const ListRow = ({
   style,
   ...touchableProps
 }: ListRowProps) => {
+  const isNarrow = useIsNarrow();
+  const {fontScale} = useWindowDimensions();
+  const rowStyle = [styles.row, isNarrow && styles.narrowGap, style];
   const content = (
     <>
-      {icon && <IconTile icon={icon} tint={tint} />}
-      <View style={styles.body}>
-        <View style={styles.texts}>
+      {icon && <IconTile icon={icon} tint={tint} size={isNarrow ? 36 : 44} />}
+      <View style={[styles.body, isNarrow && styles.narrowGap]}>
+        <View
+          style={[
+            styles.texts,
+            {flexBasis: MIN_TEXTS_WIDTH * Math.min(fontScale, 1.6)},
+          ]}>
           <View style={styles.titleLine}>
-            <AppText variant="strong" numberOfLines={2} style={styles.title}>
+            <AppText
+              variant="strong"
+              numberOfLines={Math.ceil(2 * fontScale)}
+              style={styles.title}>
               {title}
             </AppText>
             {badge}
           </View>
           {subtitle ? (
-            <AppText variant="caption" color="textMuted" numberOfLines={4}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={Math.ceil(4 * fontScale)}>
               {subtitle}
             </AppText>
           ) : null}
@@ -54,14 +70,11 @@ export const ListRow = ({
     </>
   );
   return onPress ? (
-    <Touchable
-      onPress={() => onPress()}
-      style={[styles.row, style]}
-      {...touchableProps}>
+    <Touchable onPress={() => onPress()} style={rowStyle} {...touchableProps}>
       {content}
     </Touchable>
   ) : (
-    <View style={[styles.row, style]} testID={touchableProps.testID}>
+    <View style={rowStyle} testID={touchableProps.testID}>
       {content}
     </View>
   );
@@ -71,10 +84,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     minHeight: 56,
     paddingVertical: 10,
   },
+  narrowGap: {columnGap: 10},
   // A very long amount wraps under the texts instead of squeezing them.
   body: {
     flex: 1,
@@ -84,7 +98,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
   },
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 88},
+  texts: {flexGrow: 1, flexShrink: 1},
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -24,6 +24,7 @@ const ESTIMATED_CONTROLS_WIDTH = 175;
 /** The mean width of an extra-bold letter in Inter, as a fraction of the font size. */
 const LETTER_WIDTH_RATIO = 0.58;
 const MIN_LEAD_SUBTITLE_WIDTH = 180;
+const MIN_BODY_SUBTITLE_WIDTH = 160;
 
 const getTitleVariant = (
   title: string,
@@ -38,6 +39,13 @@ const getTitleVariant = (
       .find(variant => TEXT_STYLES[variant].fontSize <= maxFontSize) ??
     'heading'
   );
+};
+
+const getSubtitleVariant = (availableWidth: number, isTopLevel: boolean) => {
+  if (isTopLevel && availableWidth >= MIN_LEAD_SUBTITLE_WIDTH) {
+    return 'lead';
+  }
+  return availableWidth >= MIN_BODY_SUBTITLE_WIDTH ? 'body' : 'caption';
 };
 
 /** Leads with the menu button inside the drawer, and with a back button elsewhere. */
@@ -86,11 +94,7 @@ export const PageHeader = ({
         </AppText>
         {subtitle ? (
           <AppText
-            variant={
-              isTopLevel && availableWidth >= MIN_LEAD_SUBTITLE_WIDTH
-                ? 'lead'
-                : 'body'
-            }
+            variant={getSubtitleVariant(availableWidth, isTopLevel)}
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}>
             {subtitle}
@@ -106,11 +110,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: SPACING.xs,
     minHeight: 80,
     paddingLeft: SPACING.sm,
     paddingRight: SPACING.lg,
     paddingVertical: 10,
   },
-  titles: {flex: 1},
+  titles: {flex: 1, marginRight: SPACING.xs},
 });

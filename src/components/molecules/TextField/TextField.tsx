@@ -26,6 +26,7 @@ export const TextField = <Values extends FieldValues, Output>({
       <TextBox
         ref={field.ref}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message}
         value={field.value}
         onChangeText={text => {
           field.onChange(text);

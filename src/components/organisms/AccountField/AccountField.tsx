@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
+import {Amount} from '@components/molecules/Amount';
 import {SelectBox} from '@components/molecules/SelectBox';
 import {getAccountIcon} from '@constants/icons/accountIcons';
 import {strings} from '@constants/languages';
 import {getAccount, type Account} from '@domain/ledger/account';
-import type {Money} from '@domain/money/money';
-import {useLens} from '@hooks/useLens';
 import type {FieldBinding} from '@interfaces/formField';
 import {OptionSheet, type SheetOption} from '../OptionSheet';
 
@@ -19,14 +18,18 @@ interface AccountFieldProps<
   onSelect?(account: Account): void;
 }
 
-export const toAccountOption = (
-  account: Account,
-  formatAmount: (money: Money) => string,
-): SheetOption<string> => ({
+export const toAccountOption = (account: Account): SheetOption<string> => ({
   ...getAccountIcon(account),
   value: account.id,
   title: account.name,
-  subtitle: formatAmount({amount: account.balance, currency: account.currency}),
+  subtitle: (
+    <Amount
+      money={{amount: account.balance, currency: account.currency}}
+      layout="inline"
+      variant="caption"
+      color="textMuted"
+    />
+  ),
 });
 
 export const AccountField = <Values extends FieldValues, Output>({
@@ -38,7 +41,6 @@ export const AccountField = <Values extends FieldValues, Output>({
   onSelect,
 }: AccountFieldProps<Values, Output>) => {
   const {field, fieldState} = useController({control, name});
-  const {formatAmount} = useLens();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -53,9 +55,7 @@ export const AccountField = <Values extends FieldValues, Output>({
         title={label}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        options={accounts.map(account =>
-          toAccountOption(account, formatAmount),
-        )}
+        options={accounts.map(toAccountOption)}
         value={field.value}
         onSelect={accountId => {
           field.onChange(accountId);

@@ -39,14 +39,6 @@ export const LineRow = ({line, showsAccount, ...pressProps}: LineRowProps) => {
   return (
     <ListRow
       testID="history-line"
-      aria-label={joinCaptions([
-        title,
-        statusText,
-        context.formatAmount(line, true),
-        context.formatWorth(line),
-        subtitle,
-        text.balanceAfter(balanceText),
-      ])}
       icon={icon}
       tint={isMuted ? 'grey' : tint}
       title={title}
@@ -60,7 +52,10 @@ export const LineRow = ({line, showsAccount, ...pressProps}: LineRowProps) => {
             color={isMuted ? 'textMuted' : undefined}
             isSigned
           />
-          <AppText variant="caption" isTabular>
+          <AppText
+            aria-label={text.balanceAfter(balanceText)}
+            variant="caption"
+            isTabular>
             {balanceText}
           </AppText>
         </>

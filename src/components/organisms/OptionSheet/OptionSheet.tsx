@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {OptionRow} from '@components/molecules/OptionRow';
 import type {TintedIcon} from '@constants/icons/tintedIcon';
@@ -6,7 +7,7 @@ import {Sheet, type SheetProps} from '../Sheet';
 export interface SheetOption<Value> extends Partial<TintedIcon> {
   value: Value;
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
 }
 
 interface OptionSheetProps<Value> extends SheetProps {

@@ -21,7 +21,7 @@ const text = strings.receipts;
 
 export const ReceiptOptions = ({selectedId, onSelect}: ReceiptOptionsProps) => {
   const today = useAppStore(state => state.today);
-  const {formatAmount} = useLens();
+  const {formatAmount, formatWorth} = useLens();
   const {query, searchText, setSearchText, loadMore} =
     useReceiptPages('unlogged');
   return (
@@ -56,6 +56,7 @@ export const ReceiptOptions = ({selectedId, onSelect}: ReceiptOptionsProps) => {
               subtitle={joinCaptions([
                 formatReceiptTime(receipt, today),
                 money && formatAmount(money),
+                money && formatWorth(money),
               ])}
               isSelected={receipt.id === selectedId}
               onPress={() => onSelect(receipt)}

@@ -4,11 +4,11 @@ import {ListRow} from '@components/molecules/ListRow';
 import {PriceDifference} from '@components/molecules/PriceDifference';
 import {strings} from '@constants/languages';
 import type {LinePrice} from '@db/queries/prices/linePrices';
-import {formatMoney} from '@domain/money/formatMoney';
 import type {PriceMark} from '@domain/prices/priceMark';
 import {toMoney} from '@domain/prices/toMoney';
 import type {ResolvedItem} from '@domain/receipts/resolvedReceipt';
 import {useAppNavigation} from '@hooks/useAppNavigation';
+import {useLens} from '@hooks/useLens';
 import {useShelfPrice} from '@hooks/useShelfPrice';
 import {formatQuantity, formatWithoutTrailingZeros} from '@utils/formatPrices';
 
@@ -38,12 +38,13 @@ export const ReceiptItemRow = ({
 }: ReceiptItemRowProps) => {
   const navigation = useAppNavigation();
   const {formatShelfPrice, decimalMark} = useShelfPrice();
+  const {formatAmount} = useLens();
   const productId = opensProduct ? price?.productId : null;
   const quantityText =
     item.unit === 'pcs'
       ? [
           formatWithoutTrailingZeros(item.quantity, 3, decimalMark),
-          formatMoney(toMoney(item.unitPrice, currency), decimalMark),
+          formatAmount(toMoney(item.unitPrice, currency)),
         ].join(' × ')
       : formatQuantity(item.quantity, item.unit, decimalMark);
   return (

@@ -76,7 +76,7 @@ export const Sheet = ({
             role="heading"
             variant="figure"
             numberOfLines={3}
-            style={styles.fill}>
+            style={styles.title}>
             {title}
           </AppText>
           <IconButton
@@ -118,6 +118,7 @@ const useStyles = createStylesHook(colors => ({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
+  title: {flex: 1, paddingVertical: SPACING.sm},
   content: {gap: SPACING.md, paddingHorizontal: SPACING.xl},
   fill: {flex: 1},
 }));

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {Button} from '@components/atoms/Button';
 import {ErrorNotice} from '@components/molecules/ErrorNotice';
@@ -10,6 +11,8 @@ import {useFormPage, type FormPageOptions} from './useFormPage';
 interface FormPageProps<Values extends FieldValues, Output>
   extends FormPageOptions<Values, Output>, PageProps {
   submitLabel: string;
+  /** Pinned above the submit button, for a result that a long form would push out of view. */
+  summary?: ReactNode;
 }
 
 /** Saves once, keeps the input on failure, and asks before discarding it. */
@@ -19,6 +22,7 @@ export const FormPage = <Values extends FieldValues, Output>({
   onSaved,
   discardMessage,
   submitLabel,
+  summary,
   footer,
   children,
   ...headerProps
@@ -30,6 +34,7 @@ export const FormPage = <Values extends FieldValues, Output>({
       {...headerProps}
       footer={
         <>
+          {summary}
           <ErrorNotice error={page.saveError} />
           <Button
             label={submitLabel}

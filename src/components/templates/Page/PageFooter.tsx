@@ -1,11 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {use, useEffect, useState} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 import {SPACING} from '@constants/theme/metrics';
 import {FooterHeightContext} from '@context/FooterHeightContext';
+import {createStylesHook} from '@hooks/useColors';
 
 /** Reports its height while its page is focused, so that a toast stays above it. */
 export const PageFooter = ({style, children}: ViewProps) => {
+  const styles = useStyles();
   const reportHeight = use(FooterHeightContext);
   const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
@@ -24,10 +26,12 @@ export const PageFooter = ({style, children}: ViewProps) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   footer: {
     gap: SPACING.sm,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
-});
+}));

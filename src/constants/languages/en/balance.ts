@@ -25,7 +25,7 @@ export const balance = {
   isOpeningCorrectionHint: 'The first figure was a mistake; no money moved.',
   earlierHint:
     'Know what this account held a month ago? Enter that too, and you’ll see your runway today.',
-  earlierAction: 'Enter an earlier balance',
+  earlierAction: 'Add an earlier balance',
   riseQuestion: 'Where did the extra come from?',
   incomeQuestion: 'Is something missing?',
   addIncome: 'Add income I haven’t logged',

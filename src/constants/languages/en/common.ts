@@ -54,7 +54,7 @@ export const common = {
     readAs: (amount: string) => `Reads as ${amount}`,
     changeSign: 'Switch between plus and minus',
     changeCurrency: (code: string) => `Currency: ${code}`,
-    searchCurrencies: 'Search by name, code or symbol',
+    searchCurrencies: 'Name, code or symbol',
     noCurrencyFound: 'No currency matches that. Try its name or code.',
     isInBalance: 'Already in that day’s balance',
     isInBalanceHint: 'The balance you entered that day includes this.',

@@ -6,7 +6,12 @@ const formatMonthCount = (monthCount: number) =>
     : formatCount(monthCount, 'month');
 
 const formatCleanup = (fileCount: number, linkCount: number) =>
-  `${formatCount(fileCount, 'file')} and ${formatCount(linkCount, 'link')}`;
+  [
+    fileCount > 0 && formatCount(fileCount, 'file'),
+    linkCount > 0 && formatCount(linkCount, 'link'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
 
 export const receipts = {
   receipt: 'Receipt',

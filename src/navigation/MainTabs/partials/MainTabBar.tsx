@@ -11,11 +11,13 @@ import {
   TAB_BAR_OVERLAP,
 } from '@constants/theme/metrics';
 import {createStylesHook} from '@hooks/useColors';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {MAIN_TAB_ROUTES, type MainTabRoute} from '../routes';
 import {PlusButton} from './PlusButton';
 
 export const MainTabBar = ({state, navigation, insets}: BottomTabBarProps) => {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
 
   const renderTab = ({name, icon}: MainTabRoute) => {
     const isActive = state.routeNames[state.index] === name;
@@ -26,7 +28,11 @@ export const MainTabBar = ({state, navigation, insets}: BottomTabBarProps) => {
         role="tab"
         aria-selected={isActive}
         onPress={() => navigation.navigate(name)}
-        style={[styles.tab, isActive && styles.activeTab]}>
+        style={[
+          styles.tab,
+          isNarrow && styles.narrowTab,
+          isActive && styles.activeTab,
+        ]}>
         <Icon icon={icon} color={color} />
         <AppText
           variant="small"
@@ -76,6 +82,8 @@ const useStyles = createStylesHook(colors => ({
     minHeight: 54,
     borderRadius: RADIUS.pill,
   },
+  // A circle would cut through the ends of the label.
+  narrowTab: {borderRadius: RADIUS.card},
   activeTab: {backgroundColor: colors.brandHighlight},
-  plusGap: {width: PLUS_BUTTON_SIZE},
+  plusGap: {width: PLUS_BUTTON_SIZE - SPACING.md},
 }));

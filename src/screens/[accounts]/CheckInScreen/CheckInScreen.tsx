@@ -48,6 +48,7 @@ export const CheckInScreen = ({navigation}: RootScreenProps<'CheckIn'>) => {
       subtitle={text.subtitle}
       form={form}
       submitLabel={text.save}
+      summary={<RunwayPreview runway={preview.data?.runway} isCompact />}
       onSubmit={saveCheckIn}>
       {form.getValues('rows').map(({accountId}, index) => (
         <CheckInRow
@@ -57,7 +58,6 @@ export const CheckInScreen = ({navigation}: RootScreenProps<'CheckIn'>) => {
           account={getAccount(accounts, accountId)}
         />
       ))}
-      <RunwayPreview runway={preview.data?.runway} />
       <Button
         variant="text"
         label={text.otherDate}

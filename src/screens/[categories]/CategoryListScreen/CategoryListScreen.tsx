@@ -1,6 +1,6 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useState} from 'react';
-import {AppText} from '@components/atoms/AppText';
+import {Footnote} from '@components/atoms/Footnote';
 import {IconGrid, IconGridCell} from '@components/molecules/IconGrid';
 import {PillTabs} from '@components/molecules/PillTabs';
 import {Page} from '@components/templates/Page';
@@ -45,9 +45,7 @@ export const CategoryListScreen = () => {
             onPress={() => openEditor()}
           />
         </IconGrid>
-        <AppText variant="caption" color="textMuted" isCentered>
-          {text.listHint}
-        </AppText>
+        <Footnote>{text.listHint}</Footnote>
       </PageScroll>
     </Page>
   );

@@ -1,7 +1,7 @@
 import {faShareNodes} from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
+import {Footnote} from '@components/atoms/Footnote';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {ListRow} from '@components/molecules/ListRow';
 import {QueryBoundary} from '@components/molecules/QueryBoundary';
@@ -45,9 +45,7 @@ const StatsContent = ({stats}: {stats: ReceiptStats}) => {
         isBusy={isSharing}
         onPress={shareCard}
       />
-      <AppText variant="caption" color="textMuted" isCentered>
-        {text.shareHint}
-      </AppText>
+      <Footnote>{text.shareHint}</Footnote>
       <View style={styles.tiles}>
         <StatTile label={text.thisWeek}>
           {text.receiptCount(thisWeekCount)}

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
-import {Panel} from '@components/atoms/Panel';
 import {Amount} from '@components/molecules/Amount';
+import {FigureCard} from '@components/molecules/FigureCard';
 import {SPACING} from '@constants/theme/metrics';
 import type {Money} from '@domain/money/money';
 
@@ -25,13 +25,7 @@ export const TotalCard = ({
   badge,
   caption,
 }: TotalCardProps) => (
-  <Panel tone="brand" accessible testID="total-card" style={styles.card}>
-    <View style={styles.labelLine}>
-      <AppText variant="strong" color="onBrand" style={styles.label}>
-        {label}
-      </AppText>
-      {badge}
-    </View>
+  <FigureCard label={label} badge={badge} testID="total-card">
     <Amount
       money={money}
       layout="block"
@@ -41,16 +35,13 @@ export const TotalCard = ({
       isSigned={isSigned}
     />
     {caption ? (
-      <AppText variant="caption" color="onBrand" style={styles.caption}>
+      <AppText variant="caption" color="onBrandMuted" style={styles.caption}>
         {caption}
       </AppText>
     ) : null}
-  </Panel>
+  </FigureCard>
 );
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.xs, padding: SPACING.xl},
-  labelLine: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  label: {flex: 1},
   caption: {marginTop: SPACING.sm},
 });

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {Footnote} from '@components/atoms/Footnote';
 import {Page} from '@components/templates/Page';
 import {strings} from '@constants/languages';
 import {queryMergeChoices} from '@db/queries/prices/productSearch';
@@ -6,7 +7,6 @@ import type {Product} from '@domain/prices/product';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import type {RootScreenProps} from '@interfaces/routes';
-import {Hint} from '../partials/Hint';
 import {ProductLoader} from '../partials/ProductLoader';
 import {ProductPicker} from '../partials/ProductPicker';
 import {useProductActions} from '../useProductActions';
@@ -32,12 +32,12 @@ const MergePage = ({product}: {product: Product}) => {
         searchText={searchText}
         onSearch={setSearchText}
         onSelect={selectTarget}>
-        <Hint>
+        <Footnote>
           {text.explanation(
             strings.prices.perUnit[product.unit],
             product.currency,
           )}
-        </Hint>
+        </Footnote>
       </ProductPicker>
     </Page>
   );

@@ -1,4 +1,5 @@
 import {useMemo, useState} from 'react';
+import {Footnote} from '@components/atoms/Footnote';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {Notice} from '@components/molecules/Notice';
 import {PriceDifference} from '@components/molecules/PriceDifference';
@@ -16,7 +17,6 @@ import {
 import {useAppStore} from '@hooks/useAppStore';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import type {RootScreenProps} from '@interfaces/routes';
-import {Hint} from '../partials/Hint';
 import {ProductRow} from '../partials/ProductRow';
 import {UnitPrice} from '../partials/UnitPrice';
 
@@ -57,7 +57,7 @@ export const ShopDetailScreen = ({route}: RootScreenProps<'ShopDetail'>) => {
                   onChange={setChosenLevel}
                 />
                 {products.length > 0 ? (
-                  <Hint>{text.detailHint}</Hint>
+                  <Footnote>{text.detailHint}</Footnote>
                 ) : (
                   <Notice message={text.noItems[level]} />
                 )}

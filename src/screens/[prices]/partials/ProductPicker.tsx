@@ -1,5 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {AppText} from '@components/atoms/AppText';
+import {Footnote} from '@components/atoms/Footnote';
 import {QueryBoundary} from '@components/molecules/QueryBoundary';
 import {SearchBox} from '@components/molecules/SearchBox';
 import {GroupedList} from '@components/organisms/GroupedList';
@@ -8,7 +9,6 @@ import type {PricedProduct} from '@db/queries/prices/products';
 import {MAX_CHOICE_COUNT} from '@db/queries/prices/productSearch';
 import type {LiveQuery} from '@hooks/useLiveQuery';
 import {useShelfPrice} from '@hooks/useShelfPrice';
-import {Hint} from './Hint';
 import {ProductRow} from './ProductRow';
 
 const text = strings.products;
@@ -49,7 +49,7 @@ export const ProductPicker = ({
             {({length}) =>
               length === 0 &&
               searchText !== '' && (
-                <Hint>{`${text.noMatchTitle}. ${text.noMatch}`}</Hint>
+                <Footnote>{`${text.noMatchTitle}. ${text.noMatch}`}</Footnote>
               )
             }
           </QueryBoundary>
@@ -57,7 +57,7 @@ export const ProductPicker = ({
       }
       footer={
         products.length === MAX_CHOICE_COUNT && (
-          <Hint>{text.searchForMore}</Hint>
+          <Footnote>{text.searchForMore}</Footnote>
         )
       }
       renderRow={product => (

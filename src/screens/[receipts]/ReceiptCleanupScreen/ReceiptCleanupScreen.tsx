@@ -6,9 +6,9 @@ import {useState} from 'react';
 import {cleanUpReceipts, setAutoDeleteMonths} from '@actions/receipts/cleanup';
 import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
-import {Panel} from '@components/atoms/Panel';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {FieldFrame} from '@components/molecules/FieldFrame';
+import {FigureCard} from '@components/molecules/FigureCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {ConfirmSheet} from '@components/organisms/ConfirmSheet';
@@ -89,14 +89,12 @@ export const ReceiptCleanupScreen = () => {
         )
       }>
       <PageScroll>
-        <Panel tone="brand" accessible>
-          <AppText variant="caption" color="onBrandMuted">
-            {monthCount === null ? text.statusOff : text.statusOn}
-          </AppText>
+        <FigureCard
+          label={monthCount === null ? text.statusOff : text.statusOn}>
           <AppText variant="title" color="accent">
             {monthCount === null ? text.offTitle : text.onTitle(monthCount)}
           </AppText>
-        </Panel>
+        </FigureCard>
         <FieldFrame label={text.age}>
           <ChipGroup
             label={text.age}

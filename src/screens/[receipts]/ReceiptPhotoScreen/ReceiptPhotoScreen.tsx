@@ -1,5 +1,6 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faShareNodes} from '@fortawesome/free-solid-svg-icons/faShareNodes';
+import {ButtonRow} from '@components/molecules/ButtonRow';
 import {Notice} from '@components/molecules/Notice';
 import {QueryBoundary} from '@components/molecules/QueryBoundary';
 import {Page} from '@components/templates/Page';
@@ -11,7 +12,6 @@ import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import type {RootScreenProps} from '@interfaces/routes';
 import {getReceiptTitle} from '@utils/describeReceipt';
-import {ButtonRow} from '../shared/ButtonRow';
 import {ReceiptLoader} from '../shared/ReceiptLoader';
 import {useShareFile} from '../shared/useShareFile';
 import {useStoredImage} from '../shared/useStoredImage';

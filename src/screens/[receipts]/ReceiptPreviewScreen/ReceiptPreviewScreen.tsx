@@ -1,11 +1,11 @@
 import {ScanRefusedError} from '@actions/receipts/refusals';
 import {Button} from '@components/atoms/Button';
+import {ButtonRow} from '@components/molecules/ButtonRow';
 import {ErrorNotice} from '@components/molecules/ErrorNotice';
 import {Page} from '@components/templates/Page';
 import {PageScroll} from '@components/templates/PageScroll';
 import {strings} from '@constants/languages';
 import type {RootScreenProps, RootStackParams} from '@interfaces/routes';
-import {ButtonRow} from '../shared/ButtonRow';
 import {DraftPage} from './partials/DraftPage';
 import {ScanRefusal} from './partials/ScanRefusal';
 import {useReceiptPreview} from './useReceiptPreview';

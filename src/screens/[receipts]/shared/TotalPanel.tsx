@@ -22,7 +22,7 @@ export const TotalPanel = ({
   }
   const worthText = formatWorth(money);
   return (
-    <Panel tone="brand" accessible style={styles.panel}>
+    <Panel tone="brand" accessible testID="receipt-total" style={styles.panel}>
       <View style={styles.total}>
         <AppText variant="caption" color="onBrandMuted">
           {joinCaptions([

@@ -1,11 +1,9 @@
-import {StyleSheet} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Badge} from '@components/atoms/Badge';
-import {Panel} from '@components/atoms/Panel';
 import {SplitRow} from '@components/atoms/SplitRow';
 import {Amount} from '@components/molecules/Amount';
+import {FigureCard} from '@components/molecules/FigureCard';
 import {strings} from '@constants/languages';
-import {SPACING} from '@constants/theme/metrics';
 import type {Account} from '@domain/ledger/account';
 import type {Money} from '@domain/money/money';
 import {useAccountSummary} from '@hooks/useAccountSummary';
@@ -23,13 +21,12 @@ export const BalanceCard = ({account}: {account: Account}) => {
   });
   const isForeign = lens === 'days' && homeMoney.currency !== account.currency;
   return (
-    <Panel tone="brand" accessible testID="account-balance" style={styles.card}>
-      <SplitRow>
-        <AppText color="onBrandMuted">
-          {isOwed ? text.owed : text.balance}
-        </AppText>
-        {!account.isInRunway && <Badge tone="brand" label={text.notInRunway} />}
-      </SplitRow>
+    <FigureCard
+      label={isOwed ? text.owed : text.balance}
+      badge={
+        !account.isInRunway && <Badge tone="brand" label={text.notInRunway} />
+      }
+      testID="account-balance">
       <Amount
         money={toShownMoney({
           amount: account.balance,
@@ -38,7 +35,7 @@ export const BalanceCard = ({account}: {account: Account}) => {
         layout="block"
         variant="display"
         color="accent"
-        worthColor="onBrand"
+        worthColor="onBrandMuted"
       />
       <SplitRow>
         <AppText variant="caption" color="onBrandMuted">
@@ -50,10 +47,6 @@ export const BalanceCard = ({account}: {account: Account}) => {
           </AppText>
         )}
       </SplitRow>
-    </Panel>
+    </FigureCard>
   );
 };
-
-const styles = StyleSheet.create({
-  card: {gap: SPACING.xs, padding: SPACING.xl},
-});

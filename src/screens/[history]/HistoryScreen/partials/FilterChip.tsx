@@ -28,6 +28,7 @@ export const FilterChip = <Value,>({
   return (
     <>
       <Chip
+        hasOptions
         label={valueTitle ?? title}
         aria-label={strings.history.filters.chip(title, valueTitle ?? allTitle)}
         isSelected={value !== undefined}

@@ -1,6 +1,7 @@
 import {format} from 'date-fns/format';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
+import {Footnote} from '@components/atoms/Footnote';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
@@ -37,12 +38,12 @@ export const FieldRows = ({transaction}: TransactionDetail) => {
           </View>
         ))}
       </RowGroup>
-      <AppText variant="caption" color="textMuted" isCentered>
+      <Footnote>
         {text.createdAt(
           formatDay(toDay(createdAt), today),
           format(createdAt, 'HH:mm'),
         )}
-      </AppText>
+      </Footnote>
     </>
   );
 };

@@ -1,9 +1,7 @@
-import {StyleSheet} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {FittedText} from '@components/atoms/FittedText';
-import {Panel} from '@components/atoms/Panel';
+import {FigureCard} from '@components/molecules/FigureCard';
 import {strings} from '@constants/languages';
-import {SPACING} from '@constants/theme/metrics';
 import {formatNumber} from '@domain/money/formatMoney';
 import type {DecimalMark} from '@domain/money/parseAmount';
 import {useLens} from '@hooks/useLens';
@@ -30,10 +28,7 @@ export const CostCard = ({homeAmount, burnPerDay}: CostCardProps) => {
   const dayCount = homeAmount / burnPerDay;
   const hasPrice = homeAmount > 0;
   return (
-    <Panel tone="brand" accessible aria-live="polite" style={styles.card}>
-      <AppText color="onBrandMuted">
-        {hasPrice ? text.cost : text.dayCost}
-      </AppText>
+    <FigureCard label={hasPrice ? text.cost : text.dayCost} aria-live="polite">
       <FittedText variant="hero" color="accent">
         {hasPrice ? formatDecimalDays(dayCount, decimalMark) : burnText}
       </FittedText>
@@ -42,8 +37,6 @@ export const CostCard = ({homeAmount, burnPerDay}: CostCardProps) => {
           {text.atBurn(formatHours(dayCount, decimalMark), burnText)}
         </AppText>
       )}
-    </Panel>
+    </FigureCard>
   );
 };
-
-const styles = StyleSheet.create({card: {padding: SPACING.xl}});

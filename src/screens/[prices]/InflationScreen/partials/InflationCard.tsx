@@ -32,9 +32,7 @@ export const InflationCard = ({
   const colors = TEXT_COLORS[tone];
   return (
     <Panel accessible tone={tone} testID="inflation-card" style={styles.card}>
-      <AppText variant="caption" color={colors.muted}>
-        {title}
-      </AppText>
+      <AppText color={colors.muted}>{title}</AppText>
       <AppText variant="display" color={colors.figure}>
         {formatChange(getLeadingChange(trend), decimalMark)}
         <AppText variant="heading" color={colors.figure} style={styles.span}>
@@ -54,7 +52,7 @@ export const InflationCard = ({
 };
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.xs},
+  card: {gap: SPACING.xs, padding: SPACING.xl},
   // On Android, a nested text's line height applies to the whole line.
   span: {lineHeight: TEXT_STYLES.display.lineHeight},
 });

@@ -1,5 +1,6 @@
 import {faStore} from '@fortawesome/free-solid-svg-icons/faStore';
 import {Badge} from '@components/atoms/Badge';
+import {Footnote} from '@components/atoms/Footnote';
 import {ListRow} from '@components/molecules/ListRow';
 import {PriceDifference} from '@components/molecules/PriceDifference';
 import {RowGroup} from '@components/molecules/RowGroup';
@@ -9,7 +10,6 @@ import type {ProductDetail} from '@db/queries/prices/productDetail';
 import {isCheapest} from '@domain/prices/shopPrices';
 import {useAppStore} from '@hooks/useAppStore';
 import {formatShortDay} from '@utils/formatDate';
-import {Hint} from '../../partials/Hint';
 import {UnitPrice} from '../../partials/UnitPrice';
 import {getShopTint} from '../getShopTint';
 
@@ -54,7 +54,7 @@ export const ShopPriceRows = ({detail}: {detail: ProductDetail}) => {
           />
         ))}
       </RowGroup>
-      {shopPrices.length === 1 && <Hint>{text.needsSecondShop}</Hint>}
+      {shopPrices.length === 1 && <Footnote>{text.needsSecondShop}</Footnote>}
     </>
   );
 };

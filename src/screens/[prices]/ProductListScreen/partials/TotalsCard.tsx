@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
-import {Panel} from '@components/atoms/Panel';
 import {SplitRow} from '@components/atoms/SplitRow';
 import {Amount} from '@components/molecules/Amount';
+import {FigureCard} from '@components/molecules/FigureCard';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
 import type {UnitTotals} from '@db/queries/prices/productList';
@@ -37,15 +37,14 @@ const UnitLine = ({quantity, spent, unit, currency}: UnitTotals) => {
 
 /** One total for each currency, because prices compare only within one. */
 export const TotalsCard = ({totals, period, isCompact}: TotalsCardProps) => (
-  <Panel tone="brand" testID="product-totals" style={styles.card}>
-    <AppText variant="caption" color="onBrandMuted">
-      {text.spentOn(
-        sumBy(totals, row => row.productCount),
-        text.inPeriod[period],
-      )}
-    </AppText>
+  <FigureCard
+    label={text.spentOn(
+      sumBy(totals, row => row.productCount),
+      text.inPeriod[period],
+    )}
+    testID="product-totals">
     {[...groupBy(totals, row => row.currency)].map(([currency, rows]) => (
-      <View key={currency} style={styles.card}>
+      <View key={currency}>
         <Amount
           money={toMoney(
             sumBy(rows, row => row.spent),
@@ -65,10 +64,9 @@ export const TotalsCard = ({totals, period, isCompact}: TotalsCardProps) => (
         )}
       </View>
     ))}
-  </Panel>
+  </FigureCard>
 );
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.xs},
   unitLines: {gap: 2, marginTop: SPACING.sm},
 });

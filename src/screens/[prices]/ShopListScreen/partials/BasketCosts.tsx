@@ -1,11 +1,11 @@
 import {faBasketShopping} from '@fortawesome/free-solid-svg-icons/faBasketShopping';
+import {Footnote} from '@components/atoms/Footnote';
 import {Amount} from '@components/molecules/Amount';
 import {ListRow} from '@components/molecules/ListRow';
 import {SectionTitle} from '@components/molecules/SectionTitle';
 import {strings} from '@constants/languages';
 import type {ComparedShop} from '@db/queries/prices/shopComparison';
 import {toMoney} from '@domain/prices/toMoney';
-import {Hint} from '../../partials/Hint';
 import {ShopRows} from './ShopRows';
 
 const text = strings.shops;
@@ -33,6 +33,6 @@ export const BasketCosts = ({title, shops}: BasketCostsProps) => (
         />
       )}
     />
-    <Hint>{text.basketHint}</Hint>
+    <Footnote>{text.basketHint}</Footnote>
   </>
 );

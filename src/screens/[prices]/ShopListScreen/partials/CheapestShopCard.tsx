@@ -1,8 +1,6 @@
-import {StyleSheet} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
-import {Panel} from '@components/atoms/Panel';
+import {FigureCard} from '@components/molecules/FigureCard';
 import {strings} from '@constants/languages';
-import {SPACING} from '@constants/theme/metrics';
 import type {ComparedShop} from '@db/queries/prices/shopComparison';
 import {getPriceLevel} from '@domain/prices/priceMark';
 import {formatDifference} from '@utils/formatPrices';
@@ -18,14 +16,11 @@ export const CheapestShopCard = ({shops}: {shops: ComparedShop[]}) => {
   const difference = shop.index / 100 - 1;
   const isTie = getPriceLevel(difference) !== 'cheaper';
   return (
-    <Panel accessible tone="brand" testID="cheapest-shop" style={styles.card}>
-      <AppText variant="caption" color="onBrandMuted">
-        {text.cheapestForYou}
-      </AppText>
+    <FigureCard label={text.cheapestForYou} testID="cheapest-shop">
       <AppText variant="title" color="accent" numberOfLines={2}>
         {isTie ? text.tie : shop.name}
       </AppText>
-      <AppText color="onBrand">
+      <AppText variant="caption" color="onBrandMuted">
         {isTie
           ? text.tieSummary
           : text.leaderSummary(
@@ -33,8 +28,6 @@ export const CheapestShopCard = ({shops}: {shops: ComparedShop[]}) => {
               shop.comparedCount,
             )}
       </AppText>
-    </Panel>
+    </FigureCard>
   );
 };
-
-const styles = StyleSheet.create({card: {gap: SPACING.xs}});

@@ -2,6 +2,7 @@ import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {faStore} from '@fortawesome/free-solid-svg-icons/faStore';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
+import {Footnote} from '@components/atoms/Footnote';
 import {Icon} from '@components/atoms/Icon';
 import {ListRow} from '@components/molecules/ListRow';
 import {SectionTitle} from '@components/molecules/SectionTitle';
@@ -13,7 +14,6 @@ import {getPriceLevel} from '@domain/prices/priceMark';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useRuntime} from '@hooks/useRuntime';
 import {getChangeColor} from '@utils/formatPrices';
-import {Hint} from '../../partials/Hint';
 import {ShopRows} from './ShopRows';
 
 const text = strings.shops;
@@ -70,7 +70,7 @@ export const ShopRanking = ({title, shops}: ShopRankingProps) => (
       shops={shops}
       renderRow={shop => <ShopRow key={shop.id} shop={shop} />}
     />
-    <Hint>{text.indexHint}</Hint>
+    <Footnote>{text.indexHint}</Footnote>
   </>
 );
 

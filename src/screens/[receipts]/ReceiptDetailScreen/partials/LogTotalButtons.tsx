@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
+import {ButtonRow} from '@components/molecules/ButtonRow';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
 import type {Account} from '@domain/ledger/account';
 import type {Money} from '@domain/money/money';
 import type {Receipt} from '@domain/receipts/receipt';
-import {ButtonRow} from '../../shared/ButtonRow';
 import {useLogTotal} from '../useLogTotal';
 import {PaidAmountSheet} from './PaidAmountSheet';
 

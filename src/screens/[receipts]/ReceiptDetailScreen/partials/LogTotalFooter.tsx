@@ -12,7 +12,6 @@ import type {Money} from '@domain/money/money';
 import {acceptsFlows} from '@domain/ledger/flowAccounts';
 import {selectPayingAccount} from '@domain/receipts/receiptExpense';
 import {useAppStore} from '@hooks/useAppStore';
-import {useLens} from '@hooks/useLens';
 import {LogTotalButtons} from './LogTotalButtons';
 
 const text = strings.receipts.expense;
@@ -25,7 +24,6 @@ export const LogTotalFooter = ({
   detail: ReceiptDetail;
   money: Money;
 }) => {
-  const {formatAmount} = useLens();
   const accounts = useAppStore(state => state.accounts.filter(acceptsFlows));
   const categories = useAppStore(state =>
     state.categories.filter(({type}) => type === 'expense'),
@@ -48,12 +46,14 @@ export const LogTotalFooter = ({
     <View>
       <View style={styles.chips}>
         <Chip
+          hasOptions
           icon={getAccountIcon(account).icon}
           label={account.name}
           aria-label={`${text.paidFrom}: ${account.name}`}
           onPress={() => setOpenSheet('account')}
         />
         <Chip
+          hasOptions
           icon={getCategoryIcon(category).icon}
           label={categoryName}
           aria-label={`${strings.common.fields.category}: ${categoryName}`}
@@ -70,7 +70,7 @@ export const LogTotalFooter = ({
         title={text.paidFrom}
         isOpen={openSheet === 'account'}
         onClose={() => setOpenSheet(null)}
-        options={accounts.map(option => toAccountOption(option, formatAmount))}
+        options={accounts.map(toAccountOption)}
         value={account.id}
         onSelect={setAccountId}
       />
@@ -93,7 +93,6 @@ export const LogTotalFooter = ({
 const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: SPACING.sm,
     marginTop: -SPACING.xs,

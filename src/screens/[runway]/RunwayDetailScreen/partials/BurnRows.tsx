@@ -1,12 +1,10 @@
-import {StyleSheet} from 'react-native';
-import {AppText} from '@components/atoms/AppText';
+import {Footnote} from '@components/atoms/Footnote';
 import {Amount} from '@components/molecules/Amount';
 import {ListRow} from '@components/molecules/ListRow';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionTitle} from '@components/molecules/SectionTitle';
 import {getAccountIcon} from '@constants/icons/accountIcons';
 import {strings} from '@constants/languages';
-import {SPACING} from '@constants/theme/metrics';
 import {getAccount} from '@domain/ledger/account';
 import {roundAmount} from '@domain/money/money';
 import type {RunwayEstimate} from '@domain/runway/runway';
@@ -47,14 +45,12 @@ export const BurnRows = ({estimate}: {estimate: RunwayEstimate}) => {
           trailing={<Amount money={toHomeMoney(estimate.burnPerDay)} isRate />}
         />
       </RowGroup>
-      <AppText variant="caption" color="textMuted" style={styles.note}>
+      <Footnote>
         {text.burnExplanation(
           estimate.windowDayCount,
           formatDay(estimate.activityDay, today),
         )}
-      </AppText>
+      </Footnote>
     </>
   );
 };
-
-const styles = StyleSheet.create({note: {paddingHorizontal: SPACING.xs}});

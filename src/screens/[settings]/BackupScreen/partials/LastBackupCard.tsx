@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
 import {AppText} from '@components/atoms/AppText';
-import {Panel} from '@components/atoms/Panel';
+import {FigureCard} from '@components/molecules/FigureCard';
 import {strings} from '@constants/languages';
 import {countDaysBetween, toDay, type Day} from '@domain/calendar/day';
 import {useAppStore} from '@hooks/useAppStore';
@@ -29,14 +29,13 @@ export const LastBackupCard = () => {
     describeLastBackup(settings.lastBackupAt, today),
   );
   return (
-    <Panel tone="brand">
-      <AppText color="onBrandMuted">{backup.lastBackup}</AppText>
+    <FigureCard label={backup.lastBackup}>
       <AppText variant="display" color="accent">
         {headline}
       </AppText>
       <AppText variant="caption" color="onBrandMuted">
         {caption}
       </AppText>
-    </Panel>
+    </FigureCard>
   );
 };

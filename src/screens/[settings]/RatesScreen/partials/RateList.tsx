@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {refreshRates} from '@actions/rates';
-import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
+import {Footnote} from '@components/atoms/Footnote';
 import {Notice} from '@components/molecules/Notice';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {CurrencySheet} from '@components/organisms/CurrencySheet';
@@ -87,9 +87,7 @@ export const RateList = ({homeCurrency}: {homeCurrency: string}) => {
             />
           ))}
         </RowGroup>
-        <AppText variant="caption" color="textMuted" isCentered>
-          {text.explanation}
-        </AppText>
+        <Footnote>{text.explanation}</Footnote>
       </PageScroll>
       <CurrencySheet
         isOpen={isPickerOpen}
