@@ -26,6 +26,7 @@ export const createNodeServices = (
     ratesSource: {fetchRates: rejectAsOffline},
     resolver: {
       resolveReceipt: async () => ({status: 'unavailable'}),
+      extractPhotoLink: async () => ({status: 'unavailable'}),
       extractPdfLink: async () => ({status: 'unavailable'}),
     },
     usageReporter: {sendCounts: rejectAsOffline},

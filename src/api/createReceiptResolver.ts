@@ -2,7 +2,7 @@ import {isAxiosError, type AxiosInstance} from 'axios';
 import {parseReceiptLink} from '@domain/receipts/link';
 import {resolvedReceiptSchema} from '@domain/receipts/resolvedReceipt';
 import type {
-  PdfLinkResult,
+  FileLinkResult,
   ReceiptResolver,
   ResolveResult,
 } from '@interfaces/backendApi';
@@ -24,7 +24,7 @@ const RESOLVE_RESULT_BY_CODE: Partial<Record<ErrorCode, ResolveResult>> = {
   notReported: {status: 'notReported'},
 };
 
-const PDF_RESULT_BY_CODE: Partial<Record<ErrorCode, PdfLinkResult>> = {
+const FILE_RESULT_BY_CODE: Partial<Record<ErrorCode, FileLinkResult>> = {
   pdfHasNoLink: {status: 'noLink'},
   unsupportedCountry: {status: 'unsupported'},
   bodyTooLarge: {status: 'tooLarge'},
@@ -58,6 +58,34 @@ const decodeBase64 = (base64: string): ArrayBuffer => {
   return bytes.buffer;
 };
 
+const extractFileLink = async (
+  http: AxiosInstance,
+  files: FileStorage,
+  path: string,
+  mimeType: string,
+): Promise<FileLinkResult> => {
+  try {
+    const byteCount = await files.getSize(path);
+    if (!byteCount) {
+      return {status: 'malformed'};
+    }
+    if (byteCount > MAX_PDF_BYTES) {
+      return {status: 'tooLarge'};
+    }
+    const body = decodeBase64(await files.readFile(path, 'base64'));
+    const {data} = await http.post<unknown>('/receipts/link', body, {
+      headers: {'Content-Type': mimeType},
+      timeout: getUploadTimeoutMs(byteCount),
+    });
+    const {url} = pdfLinkResponseSchema.parse(data);
+    return parseReceiptLink(url).status === 'supported'
+      ? {status: 'found', url}
+      : UNAVAILABLE;
+  } catch (error) {
+    return mapErrorCode(error, FILE_RESULT_BY_CODE);
+  }
+};
+
 export const createReceiptResolver = (
   http: AxiosInstance,
   files: FileStorage,
@@ -76,26 +104,6 @@ export const createReceiptResolver = (
     }
   },
 
-  extractPdfLink: async pdfPath => {
-    try {
-      const byteCount = await files.getSize(pdfPath);
-      if (!byteCount) {
-        return {status: 'malformed'};
-      }
-      if (byteCount > MAX_PDF_BYTES) {
-        return {status: 'tooLarge'};
-      }
-      const body = decodeBase64(await files.readFile(pdfPath, 'base64'));
-      const {data} = await http.post<unknown>('/receipts/link', body, {
-        headers: {'Content-Type': 'application/pdf'},
-        timeout: getUploadTimeoutMs(byteCount),
-      });
-      const {url} = pdfLinkResponseSchema.parse(data);
-      return parseReceiptLink(url).status === 'supported'
-        ? {status: 'found', url}
-        : UNAVAILABLE;
-    } catch (error) {
-      return mapErrorCode(error, PDF_RESULT_BY_CODE);
-    }
-  },
+  extractPdfLink: path => extractFileLink(http, files, path, 'application/pdf'),
+  extractPhotoLink: path => extractFileLink(http, files, path, 'image/jpeg'),
 });

@@ -13,7 +13,7 @@ export type ResolveResult =
   | {status: 'resolved'; receipt: ResolvedReceipt}
   | {status: 'notReceipt' | 'notReported' | 'unsupported' | 'unavailable'};
 
-export type PdfLinkResult =
+export type FileLinkResult =
   | {status: 'found'; url: string}
   | {
       status:
@@ -26,11 +26,12 @@ export type PdfLinkResult =
         | 'unavailable';
     };
 
-/** Failures are reported through `status`; neither method rejects. */
+/** Failures are reported through `status`; no method rejects. */
 export interface ReceiptResolver {
   resolveReceipt(request: ResolveRequest): Promise<ResolveResult>;
   /** `pdfPath` is a `FileStorage` path. */
-  extractPdfLink(pdfPath: string): Promise<PdfLinkResult>;
+  extractPdfLink(pdfPath: string): Promise<FileLinkResult>;
+  extractPhotoLink(imagePath: string): Promise<FileLinkResult>;
 }
 
 export interface UsageReporter {

@@ -1,3 +1,4 @@
+import QRCode from 'qrcode';
 import {createBackendClient} from '@api/createBackendClient';
 import {MAX_PDF_BYTES} from '@api/protocol';
 import {CURRENCIES} from '@data/currencies';
@@ -21,10 +22,10 @@ beforeEach(async () => {
 });
 afterEach(() => backend.close());
 
-const createClient = pdfBytes =>
+const createClient = fileBytes =>
   createBackendClient({
     baseUrl: backend.url,
-    files: createSingleFileStorage(pdfBytes),
+    files: createSingleFileStorage(fileBytes),
   });
 
 const extractPdfLink = pdfBytes =>
@@ -107,6 +108,17 @@ test.each([
 
 test('reports a missing PDF file as malformed', async () => {
   expect(await extractPdfLink(undefined)).toEqual({status: 'malformed'});
+});
+
+test.each([
+  ['a receipt’s code', 'found', () => QRCode.toBuffer(MONTENEGRO_LINK)],
+  ['another code', 'noLink', () => QRCode.toBuffer('https://shop.example')],
+  ['damaged data', 'noLink', () => Buffer.from('ffd8ffe0000102', 'hex')],
+])('reports a photo with %s as %s', async (_, status, createBytes) => {
+  const {resolver} = createClient(await createBytes());
+  expect(await resolver.extractPhotoLink('receipts/1.jpg')).toMatchObject({
+    status,
+  });
 });
 
 test('sends usage counts', async () => {

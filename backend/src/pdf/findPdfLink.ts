@@ -5,7 +5,7 @@ import {
   selectBestResult,
   type ReceiptLinkResult,
 } from '@domain/receipts/link';
-import {readQrCodes} from './readQrCodes';
+import {readPageQrCodes} from './readQrCodes';
 
 const MAX_PAGE_COUNT = 5;
 // An A4 page scanned at 600 dpi has 35 million pixels.
@@ -50,7 +50,11 @@ export const findPdfLink = async (
 ): Promise<ReceiptLinkResult> => {
   const pages = await loadPages(pdfBytes);
   let result: ReceiptLinkResult = {status: 'notReceipt'};
-  for (const readCandidates of [readAnnotationUrls, readText, readQrCodes]) {
+  for (const readCandidates of [
+    readAnnotationUrls,
+    readText,
+    readPageQrCodes,
+  ]) {
     for (const page of pages) {
       const candidates = await readCandidates(page);
       result = selectBestResult([result, ...candidates.map(findReceiptLink)]);

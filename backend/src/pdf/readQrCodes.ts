@@ -22,8 +22,18 @@ const getRenderScale = (page: PDFPageProxy): number => {
   );
 };
 
+/** `image` is a JPEG or PNG file, or pixels. A damaged file gives no text. */
+export const readImageQrCodes = async (
+  image: Parameters<typeof readBarcodes>[0],
+): Promise<string[]> => {
+  const barcodes = await readBarcodes(image, {formats: ['QRCode']});
+  return barcodes.map(({text}) => text);
+};
+
 /** Renders `page`, so that image and vector QR codes are read alike. */
-export const readQrCodes = async (page: PDFPageProxy): Promise<string[]> => {
+export const readPageQrCodes = async (
+  page: PDFPageProxy,
+): Promise<string[]> => {
   const viewport = page.getViewport({scale: getRenderScale(page)});
   const width = Math.ceil(viewport.width);
   const height = Math.ceil(viewport.height);
@@ -32,14 +42,10 @@ export const readQrCodes = async (page: PDFPageProxy): Promise<string[]> => {
   await page.render({canvas: canvas as never, viewport}).promise;
   const {data} = canvas.getContext('2d').getImageData(0, 0, width, height);
   page.cleanup();
-  const barcodes = await readBarcodes(
-    {
-      data: data as Uint8ClampedArray<ArrayBuffer>,
-      width,
-      height,
-      colorSpace: 'srgb',
-    },
-    {formats: ['QRCode']},
-  );
-  return barcodes.map(({text}) => text);
+  return readImageQrCodes({
+    data: data as Uint8ClampedArray<ArrayBuffer>,
+    width,
+    height,
+    colorSpace: 'srgb',
+  });
 };

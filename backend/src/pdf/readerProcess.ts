@@ -1,4 +1,4 @@
-// Reads the PDF from stdin in a worker thread, while this thread limits memory.
+// Reads the file from stdin in a worker thread, while this thread limits memory.
 import {buffer} from 'node:stream/consumers';
 import {Worker} from 'node:worker_threads';
 

@@ -4,17 +4,13 @@ import type {FastifyPluginAsync} from 'fastify';
 import {MAX_PDF_BYTES, type PdfLinkResponse} from '@api/protocol';
 import {ApiError} from '../errors';
 import {requireSupportedLink} from '../receipts/requireSupportedLink';
+import {isImage, isPdf} from './fileType';
 import {runPdfReader} from './runPdfReader';
 
 const MAX_READER_COUNT = 2;
 const MAX_REQUEST_COUNT = 16;
 // With the read timeout, this stays below the app's request timeout.
 const QUEUE_TIMEOUT_MS = 4000;
-const HEADER_SEARCH_BYTES = 1024;
-
-const isPdf = (body: unknown): body is Buffer =>
-  Buffer.isBuffer(body) &&
-  body.subarray(0, HEADER_SEARCH_BYTES).includes('%PDF-');
 
 export const registerPdfRoutes: FastifyPluginAsync<{
   timeoutMs: number;
@@ -29,7 +25,7 @@ export const registerPdfRoutes: FastifyPluginAsync<{
 
   server.removeAllContentTypeParsers();
   server.addContentTypeParser(
-    'application/pdf',
+    ['application/pdf', 'image/jpeg', 'image/png'],
     {parseAs: 'buffer'},
     (_request, body, done) => done(null, body),
   );
@@ -47,8 +43,11 @@ export const registerPdfRoutes: FastifyPluginAsync<{
     '/receipts/link',
     {bodyLimit: MAX_PDF_BYTES},
     async ({body}): Promise<PdfLinkResponse> => {
-      if (!isPdf(body)) {
-        throw new ApiError('pdfMalformed', 'The body has no PDF header.');
+      if (!Buffer.isBuffer(body) || !(isPdf(body) || isImage(body))) {
+        throw new ApiError(
+          'pdfMalformed',
+          'The body has no PDF, JPEG or PNG header.',
+        );
       }
       const result = await readerSemaphore.runExclusive(() =>
         runPdfReader(body, timeoutMs),

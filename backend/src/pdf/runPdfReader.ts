@@ -5,11 +5,11 @@ import {ApiError} from '../errors';
 import type {WorkerReply} from './worker';
 
 /**
- * Reads one PDF in a new process. A thread alone cannot enforce `timeoutMs`:
+ * Reads one file in a new process. A thread alone cannot enforce `timeoutMs`:
  * `Worker.terminate` waits for a native canvas call, which can take minutes.
  */
 export const runPdfReader = async (
-  pdfBytes: Uint8Array,
+  fileBytes: Uint8Array,
   timeoutMs: number,
 ): Promise<ReceiptLinkResult> => {
   const reader = fork(require.resolve('./readerProcess'), {
@@ -19,7 +19,7 @@ export const runPdfReader = async (
     killSignal: 'SIGKILL',
   });
   // A write fails only if the process has ended, which is reported below.
-  reader.stdin?.on('error', () => {}).end(pdfBytes);
+  reader.stdin?.on('error', () => {}).end(fileBytes);
 
   let reply: WorkerReply | undefined;
   reader.once('message', (message: WorkerReply) => {

@@ -1,13 +1,23 @@
 import {parentPort, workerData} from 'node:worker_threads';
-import type {ReceiptLinkResult} from '@domain/receipts/link';
+import {
+  findReceiptLink,
+  selectBestResult,
+  type ReceiptLinkResult,
+} from '@domain/receipts/link';
+import {isImage} from './fileType';
 import {findPdfLink} from './findPdfLink';
+import {readImageQrCodes} from './readQrCodes';
 
 export type WorkerReply =
   ReceiptLinkResult | {status: 'encrypted'} | {status: 'malformed'};
 
-const createReply = async (pdfBytes: Uint8Array): Promise<WorkerReply> => {
+const findImageLink = async (imageBytes: Uint8Array) =>
+  selectBestResult((await readImageQrCodes(imageBytes)).map(findReceiptLink));
+
+const createReply = async (fileBytes: Uint8Array): Promise<WorkerReply> => {
+  const findLink = isImage(fileBytes) ? findImageLink : findPdfLink;
   try {
-    return await findPdfLink(pdfBytes);
+    return await findLink(fileBytes);
   } catch (error) {
     // PDF.js exports only some of its exception classes.
     switch ((error as Error).name) {

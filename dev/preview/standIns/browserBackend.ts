@@ -36,6 +36,11 @@ export const browserBackend: BackendClient = {
         ({resolver}) => resolver.resolveReceipt(request),
         () => UNAVAILABLE,
       ),
+    extractPhotoLink: imagePath =>
+      connectToBackend().then(
+        ({resolver}) => resolver.extractPhotoLink(imagePath),
+        () => UNAVAILABLE,
+      ),
     extractPdfLink: pdfPath =>
       connectToBackend().then(
         ({resolver}) => resolver.extractPdfLink(pdfPath),

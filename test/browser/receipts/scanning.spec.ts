@@ -1,3 +1,4 @@
+import QRCode from 'qrcode';
 import {createSampleQrText} from '../../../dev/backend/sampleReceipts';
 import {
   createPdf,
@@ -94,6 +95,22 @@ test('going back from a new photo asks before discarding it', async ({app}) => {
   await app.tapButton('Discard');
 
   await expect(app.getText('No receipts yet')).toBeVisible();
+});
+
+test('the code in an imported picture is read on request', async ({
+  app,
+  page,
+}) => {
+  const buffer = await QRCode.toBuffer(QR_TEXT);
+  page.on('filechooser', chooser =>
+    chooser.setFiles({name: 'receipt.png', mimeType: 'image/png', buffer}),
+  );
+  await scanSample(app, 'Import picture');
+
+  await app.tapButton(/^Read its QR code/);
+
+  await expect(app.getText('BANANE')).toBeVisible();
+  await expect(app.getButton('View the photo')).toBeVisible();
 });
 
 test('a total in lek asks for the amount in euros', async ({app}) => {

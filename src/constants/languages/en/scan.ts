@@ -31,6 +31,14 @@ export const scan = {
     submit: 'Read the link',
     noLink: 'There’s no complete receipt link in this text.',
   },
+  photoCode: {
+    title: 'Read its QR code instead',
+    privacy: 'The photo goes to our server to be read, and isn’t kept there.',
+    unavailable: 'Our server can’t be reached. Try again, or type the details.',
+    unsupported: 'This country isn’t supported yet, so type the details.',
+    unreadable:
+      'No receipt code could be read in this photo, so type the details.',
+  },
   preview: {
     title: 'New receipt',
     pdfSubtitle: 'From a PDF',

@@ -92,7 +92,7 @@ export const settings = {
       sent: {
         title: 'What goes to our server',
         subtitle:
-          'Requests for rates, and a receipt’s code or PDF to read its items. Neither is kept.',
+          'Requests for rates, and a receipt’s code or PDF to read its items; a photo only if you ask. None is kept.',
       },
       scanner: {
         title: 'The QR reader is Google’s ML Kit',

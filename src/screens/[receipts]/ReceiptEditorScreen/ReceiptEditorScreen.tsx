@@ -1,15 +1,42 @@
-import {useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
 import {discardDraft} from '@actions/receipts/drafts';
 import {queryReceipt} from '@db/queries/receipts';
+import type {Receipt} from '@domain/receipts/receipt';
 import {useAction} from '@hooks/useAction';
+import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import {useRuntime} from '@hooks/useRuntime';
 import type {RootScreenProps} from '@interfaces/routes';
 import {ReceiptLoader} from '../shared/ReceiptLoader';
 import {ReceiptForm} from './partials/ReceiptForm';
 
+const ReceiptEditor = ({receipt}: {receipt: Receipt}) => {
+  const navigation = useAppNavigation();
+  const [isNew] = useState(receipt.status === 'draft');
+  const receiptId = receipt.id;
+  const showReceipt = useCallback(
+    () =>
+      isNew
+        ? navigation.replace('ReceiptDetail', {receiptId})
+        : navigation.goBack(),
+    [isNew, navigation, receiptId],
+  );
+  // A code found in the photo or PDF supplies everything that the form asks for.
+  const hasCode = receipt.fiscalId !== null;
+  useFocusEffect(
+    useCallback(() => {
+      if (hasCode) {
+        showReceipt();
+      }
+    }, [hasCode, showReceipt]),
+  );
+  return hasCode ? null : (
+    <ReceiptForm receipt={receipt} isNew={isNew} onSaved={showReceipt} />
+  );
+};
+
 export const ReceiptEditorScreen = ({
-  navigation,
   route,
 }: RootScreenProps<'ReceiptEditor'>) => {
   const runtime = useRuntime();
@@ -24,12 +51,7 @@ export const ReceiptEditorScreen = ({
   );
   return (
     <ReceiptLoader query={useLiveQuery(queryReceipt, receiptId)}>
-      {receipt => (
-        <ReceiptForm
-          receipt={receipt}
-          onDraftSaved={() => navigation.replace('ReceiptDetail', {receiptId})}
-        />
-      )}
+      {receipt => <ReceiptEditor receipt={receipt} />}
     </ReceiptLoader>
   );
 };

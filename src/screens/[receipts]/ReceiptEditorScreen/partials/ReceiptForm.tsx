@@ -24,20 +24,22 @@ import {useLiveQuery} from '@hooks/useLiveQuery';
 import {useRuntime} from '@hooks/useRuntime';
 import {useSchemaForm} from '@hooks/useSchemaForm';
 import {PhotoThumbnail} from '../../shared/PhotoThumbnail';
+import {ReadCodeRow} from './ReadCodeRow';
 
 const {receipts: text, scan: scanText} = strings;
 
 export const ReceiptForm = ({
   receipt,
-  onDraftSaved,
+  isNew,
+  onSaved,
 }: {
   receipt: Receipt;
-  onDraftSaved(): void;
+  isNew: boolean;
+  onSaved(): void;
 }) => {
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   const homeCurrency = useAppStore(({settings}) => settings.homeCurrency);
-  const [isNew] = useState(receipt.status === 'draft');
   const money = getReceiptMoney(receipt);
   const form = useSchemaForm(createReceiptDetailsSchema, {
     total: money ? formatAmountInput(money, runtime.services.decimalMark) : '',
@@ -82,7 +84,7 @@ export const ReceiptForm = ({
         similarId ? scanText.differentPurchase : scanText.preview.save
       }
       onSubmit={saveDetails}
-      onSaved={isNew ? onDraftSaved : undefined}
+      onSaved={onSaved}
       discardMessage={isNew ? text.editor.discardMessage : undefined}
       footer={
         similarId !== undefined && (
@@ -96,6 +98,13 @@ export const ReceiptForm = ({
         )
       }>
       <PhotoThumbnail receipt={receipt} />
+      {receipt.imagePath !== null && money === null && (
+        <ReadCodeRow
+          key={receipt.imagePath}
+          receiptId={receipt.id}
+          imagePath={receipt.imagePath}
+        />
+      )}
       <MoneyField
         control={control}
         name="total"
