@@ -1,6 +1,7 @@
 import type {Step} from '../../replay/scenario';
 import {getTimeDaysAgo} from '../sample';
 import {createSeededRandom, type SeededRandom} from '../seededRandom';
+import {createIrregularSteps, type GetTime} from './irregularSteps';
 
 const CYCLE_COUNT = 13;
 const CYCLE_DAYS = 30;
@@ -13,8 +14,6 @@ const CARD_EXPENSES = [
   {category: 'Health', note: 'Pharmacy', typicalAmount: 21},
   {category: 'Fun', note: 'Cinema', typicalAmount: 14},
 ];
-
-type GetTime = (dayIndex: number) => string;
 
 const createOpeningSteps = (at: string): Step[] => [
   {at, do: 'rates', rates: {EUR: 0.9, ALL: 90, BTC: 0.00002}},
@@ -68,8 +67,16 @@ const createIncomeSteps = (
     do: 'income',
     account: 'Bank',
     amount: `${random.nextInteger(8, 26) * 10}`,
-    source: random.pickItem(['Lessons', 'Print shop']),
+    source: random.pickItem(['Stock photos', 'Print shop']),
     category: 'Sales',
+  },
+  {
+    at: getTime(27),
+    do: 'income',
+    account: 'Cash',
+    amount: '60',
+    source: 'Drawing lessons',
+    category: 'Freelance',
   },
 ];
 
@@ -95,7 +102,8 @@ const createCheckInSteps = (
   cycleIndex: number,
   random: SeededRandom,
 ): Step[] => {
-  const id = `bank-${cycleIndex}`;
+  const bankId = `bank-${cycleIndex}`;
+  const cashId = `cash-${cycleIndex}`;
   const rates = {
     EUR: 0.9 + random.nextFraction() * 0.03,
     ALL: 92,
@@ -106,24 +114,26 @@ const createCheckInSteps = (
     {
       at,
       do: 'balance',
-      id,
+      id: bankId,
       account: 'Bank',
       amount: (2050 + cycleIndex * 25 + random.nextFraction() * 190).toFixed(2),
     },
-    {at, do: 'name', of: id, amount: '550', category: 'Housing'},
+    {at, do: 'name', of: bankId, amount: '550', category: 'Housing'},
     {
       at,
       do: 'name',
-      of: id,
+      of: bankId,
       amount: `${random.nextInteger(85, 130)}`,
       category: 'Bills',
     },
     {
       at,
       do: 'balance',
+      id: cashId,
       account: 'Cash',
       amount: `${random.nextInteger(28, 40) * 5}`,
     },
+    {at, do: 'name', of: cashId, amount: '260', category: 'Groceries'},
     {
       at,
       do: 'balance',
@@ -133,40 +143,6 @@ const createCheckInSteps = (
     {at, do: 'balance', account: 'Dollars', amount: `${dollarBalance}`},
   ];
 };
-
-/** A one-off purchase, a corrected typo, a refund and a neglected account. */
-const createIrregularSteps = (getTime: GetTime): Step[] => [
-  {
-    at: getTime(251),
-    do: 'expense',
-    account: 'Bank',
-    amount: '260',
-    category: 'Car',
-    note: 'New tyres',
-    oneOff: true,
-  },
-  {at: getTime(352), do: 'balance', account: 'Bitcoin', amount: '0.02'},
-  {
-    at: getTime(384),
-    do: 'expense',
-    id: 'shoes',
-    account: 'Bank',
-    amount: '79',
-    category: 'Shopping',
-    note: 'Walking shoes',
-  },
-  {at: getTime(385), do: 'correct', of: 'shoes', amount: '97'},
-  {
-    at: getTime(387),
-    do: 'expense',
-    account: 'Bank',
-    amount: '12',
-    category: 'Shopping',
-    note: 'Returned the insoles',
-    refund: true,
-  },
-  {at: getTime(388), do: 'balance', account: 'Car loan', amount: '7028'},
-];
 
 /** Thirteen months of a freelancer paid in dollars. The steps are not sorted. */
 export const createLifeLedgerSteps = (now: number): Step[] => {
