@@ -53,7 +53,7 @@ export const PLOT_BOTTOM = CHART_HEIGHT - 26;
 /** Leaves room for a dot at either end of the time axis. */
 const PLOT_INSET = 8;
 const CHARACTER_WIDTH = 7;
-const MIN_TIME_TICK_SPACING = 52;
+const MIN_TIME_TICK_SPACING = 48;
 
 /** A domain of one value maps to the middle of the range. */
 const createScale =
