@@ -36,7 +36,7 @@ export const exportJournal = (
           formatJournalPart(
             entry.rows[0],
             part,
-            strings.dataExport.namedPart,
+            strings.naming.namedPart,
             names,
           ),
         ),

@@ -38,7 +38,7 @@ const toLineRows = (
       balance: {amount: balance, currency},
       category:
         entry.counterpart === 'unexplained'
-          ? dataExport.unexplained
+          ? strings.naming.unexplained
           : getCategoryName(overview, row.categoryId),
       oneOff: row.isOneOff ? dataExport.yes : null,
       foreignAmount: toMoneyCell(row.foreignAmount, row.foreignCurrency),
@@ -54,7 +54,7 @@ const toPartRows = (
     const createRow = (amount: number, category?: string): LedgerCsvRow => ({
       date: row.date,
       transactionId: part.transactionId,
-      type: dataExport.namedPart,
+      type: strings.naming.namedPart,
       account: getAccount(overview.accounts, row.accountId).name,
       amount: {amount, currency: row.currency},
       currency: row.currency,
@@ -63,7 +63,7 @@ const toPartRows = (
       oneOff: part.isOneOff && amount < 0 ? dataExport.yes : null,
     });
     return [
-      createRow(part.amount, dataExport.unexplained),
+      createRow(part.amount, strings.naming.unexplained),
       createRow(-part.amount, getCategoryName(overview, part.categoryId)),
     ];
   });

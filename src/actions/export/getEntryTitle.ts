@@ -6,5 +6,5 @@ export const getEntryTitle = ({
   counterpart,
 }: ExportedEntry): string =>
   kind === 'balance' && counterpart === 'opening'
-    ? strings.dataExport.opening
+    ? strings.history.opening
     : strings.history.kinds[kind];

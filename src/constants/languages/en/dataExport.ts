@@ -27,9 +27,6 @@ export const dataExport = {
   progressTitle: 'Preparing your file',
   exported: 'Export ready',
   yes: 'Yes',
-  opening: 'Starting balance',
-  namedPart: 'Named part',
-  unexplained: 'Unexplained',
   ledgerColumns: {
     date: 'Date',
     transactionId: 'Entry',
