@@ -25,7 +25,7 @@ const FAILURE_STATUSES = {
   timeout: 'unavailable',
 };
 
-const createFixedReceipt = qrText => {
+export const createFixedReceipt = qrText => {
   const {taxId, dateTime, currency, total, officialUrl} =
     parseReceiptLink(qrText).link;
   const shop = {name: 'Market Lipa', taxId, city: 'Budva'};

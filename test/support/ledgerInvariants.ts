@@ -1,5 +1,10 @@
+import {RECEIPT_DIRECTORY} from '@actions/receipts/files';
+import {queryOverview} from '@db/queries/overview';
+import {queryReceiptFilePaths} from '@db/queries/receiptFiles';
+import {RECEIPT_INVARIANT_QUERIES} from './receiptInvariants';
+
 /** Each query returns the rows that violate one invariant. */
-const INVARIANT_QUERIES = {
+const LEDGER_INVARIANT_QUERIES = {
   'transactions sum to zero': `
     SELECT transactionId FROM lines GROUP BY transactionId, currency HAVING SUM(amount) != 0`,
   'transactions have two sides': `
@@ -25,6 +30,40 @@ const INVARIANT_QUERIES = {
       SELECT COALESCE(SUM(amount), 0) FROM active_transactions
       WHERE accountId = daily_totals.accountId AND date = daily_totals.date
         AND kind IN ('expense', 'refund', 'payment') AND NOT isOneOff)`,
+  'daily totals match the lines': `
+    SELECT accountId, date, SUM(amount), SUM(spendingSign) FROM lines
+    WHERE accountId IS NOT NULL GROUP BY accountId, date
+    EXCEPT SELECT accountId, date, netAmount, spendingCount FROM daily_totals`,
+  'kept days match the statements and incomes': `
+    SELECT substr(createdDay, 1, 7) AS month, SUM(DISTINCT 1 << (substr(createdDay, 9) - 1))
+    FROM transactions WHERE kind IN ('balance', 'income') GROUP BY month
+    EXCEPT SELECT month, dayMask FROM kept_days`,
+  'a transaction repeats its first line': `
+    SELECT id, accountId, currency, amount, date FROM transactions
+    EXCEPT SELECT transactionId, accountId, currency, amount, date FROM lines
+    WHERE id IN (SELECT MIN(id) FROM lines GROUP BY transactionId)`,
+  'lines have the currency of their account': `
+    SELECT accountId, currency FROM lines WHERE accountId IS NOT NULL
+    EXCEPT SELECT id, currency FROM accounts`,
+  'every account has an opening': `
+    SELECT id FROM accounts EXCEPT SELECT accountId FROM statements`,
+  'a reversal has the date of a reversible original': `
+    SELECT reversesId, date FROM transactions WHERE kind = 'reversal'
+    EXCEPT SELECT id, date FROM transactions WHERE kind NOT IN ('reversal', 'adjustment')`,
+  'archived accounts are at zero': `
+    SELECT id FROM accounts JOIN account_balances ON accountId = id
+    WHERE archivedDay IS NOT NULL AND balance != 0`,
+  'no loan is overpaid': `
+    SELECT id FROM loans JOIN account_balances ON accountId = id WHERE balance > 0`,
+  'an active loan has an active paying account': `
+    SELECT id FROM loans
+    WHERE id IN (SELECT id FROM accounts WHERE archivedDay IS NULL)
+      AND payingAccountId IN (SELECT id FROM accounts WHERE archivedDay IS NOT NULL)`,
+};
+
+const INVARIANT_QUERIES = {
+  ...LEDGER_INVARIANT_QUERIES,
+  ...RECEIPT_INVARIANT_QUERIES,
 };
 
 export const findViolatedInvariants = async database => {
@@ -36,4 +75,16 @@ export const findViolatedInvariants = async database => {
     }
   }
   return violations;
+};
+
+/** Adds the rules that span the database, the files and the store. */
+export const expectConsistentApp = async ({database, services, store}) => {
+  const {settings, today, accounts, latestRates, runway} = store.getState();
+  expect(await findViolatedInvariants(database)).toEqual([]);
+  expect(await services.files.listFiles(RECEIPT_DIRECTORY)).toEqual(
+    expect.arrayContaining(await queryReceiptFilePaths(database)),
+  );
+  expect(
+    await queryOverview(database, settings.homeCurrency, today),
+  ).toMatchObject({accounts, latestRates, runway});
 };

@@ -50,9 +50,12 @@ export const savePhotoReceipt = async (runtime, details) => {
   return receiptId;
 };
 
-/** Starts the app again on the same stored data. */
-export const restartApp = async ({services}) =>
-  runForegroundWork(await openRuntime(services));
+/** Starts the app again on the same stored data, and returns the new runtime. */
+export const restartApp = async ({services}) => {
+  const runtime = await openRuntime(services);
+  await runForegroundWork(runtime);
+  return runtime;
+};
 
 export const listReceipts = async ({database}, filter) =>
   (await queryReceiptPage(database, {searchText: '', scope: 'all', ...filter}))
