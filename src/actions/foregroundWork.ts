@@ -1,6 +1,6 @@
 import {reloadOverview} from './commitWrite';
 import {refreshRates} from './rates';
-import {cleanUpReceipts} from './receipts/cleanup';
+import {cleanUpReceiptsOnOpen} from './receipts/cleanup';
 import {recoverDrafts} from './receipts/drafts';
 import {retryDueReceipts, retryUnreachedReceipts} from './receipts/retries';
 import {syncReminders} from './reminders';
@@ -14,7 +14,7 @@ const LOCAL_TASKS: Task[] = [
   reloadOverview,
   syncReminders,
   recoverDrafts,
-  cleanUpReceipts,
+  cleanUpReceiptsOnOpen,
   deleteOldSharedFiles,
 ];
 const NETWORK_TASKS: Task[] = [refreshRates, retryDueReceipts, sendUsageCounts];

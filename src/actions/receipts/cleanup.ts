@@ -1,10 +1,11 @@
+import {queryLastSaveTime} from '@db/queries/lastSaveTime';
 import {
   buildReceiptPurge,
   queryCleanupCounts,
   type CleanupCounts,
 } from '@db/queries/receiptFiles';
 import {toDay} from '@domain/calendar/day';
-import {getOldestKeptDay} from '@domain/receipts/cleanup';
+import {getOldestKeptDay, isClockPlausible} from '@domain/receipts/cleanup';
 import {commitWriteWithResult} from '../commitWrite';
 import type {Runtime} from '../runtime';
 import {updateSettings} from '../settings';
@@ -32,15 +33,33 @@ export const cleanUpReceipts = async (
   runtime: Runtime,
 ): Promise<CleanupCounts> => {
   const counts = await purgeExpiredReceipts(runtime);
-  await deleteOrphanFiles(runtime);
+  // The purge is committed, and the next sweep deletes the files that remain.
+  await Promise.allSettled([deleteOrphanFiles(runtime)]);
   return counts;
 };
 
-/** A null `monthCount` switches auto-delete off. */
+/** Deleting is irreversible, so it waits while the phone's clock may be wrong. */
+export const cleanUpReceiptsOnOpen = async (
+  runtime: Runtime,
+): Promise<void> => {
+  const {database, services, store} = runtime;
+  const lastRecordedTime = Math.max(
+    await queryLastSaveTime(database),
+    ...store.getState().latestRates.map(({fetchedAt}) => fetchedAt),
+  );
+  await (isClockPlausible(services.getNow(), lastRecordedTime)
+    ? cleanUpReceipts(runtime)
+    : deleteOrphanFiles(runtime));
+};
+
+/**
+ * A null `monthCount` switches auto-delete off. Returns null if the setting was
+ * saved but its first cleanup failed, which the next start repeats.
+ */
 export const setAutoDeleteMonths = async (
   runtime: Runtime,
   monthCount: number | null,
-): Promise<CleanupCounts> => {
+): Promise<CleanupCounts | null> => {
   await updateSettings(runtime, {receiptAutoDeleteMonths: monthCount});
-  return cleanUpReceipts(runtime);
+  return cleanUpReceipts(runtime).catch(() => null);
 };

@@ -1,4 +1,12 @@
-import {addDays, addMonths, type Day} from '../calendar/day';
+import {addDays, addMonths, MS_PER_DAY, type Day} from '../calendar/day';
+
+const MAX_IDLE_DAYS = 730;
+
+/** A longer gap than `MAX_IDLE_DAYS` may be a clock that was set forward. */
+export const isClockPlausible = (
+  now: number,
+  lastRecordedTime: number,
+): boolean => now - lastRecordedTime <= MAX_IDLE_DAYS * MS_PER_DAY;
 
 /** Returns the earliest receipt date that `monthCount` calendar months still cover. */
 export const getOldestKeptDay = (today: Day, monthCount: number): Day => {

@@ -185,6 +185,7 @@ export const receipts = {
     done: 'Cleaned up',
     deleted: (fileCount: number, linkCount: number) =>
       `${formatCleanup(fileCount, linkCount)} deleted. The prices stay.`,
+    deferred: 'Nothing could be deleted just now. Daysworth will try again.',
     nothingDeleted: 'Nothing was old enough to delete.',
   },
 };

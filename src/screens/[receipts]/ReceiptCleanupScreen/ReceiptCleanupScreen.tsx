@@ -61,12 +61,13 @@ export const ReceiptCleanupScreen = () => {
     });
   const confirmProposal = () => {
     setIsConfirming(false);
-    runAction(async () => ({
-      message: text.statusOn,
-      detail: describeCleanup(
-        await setAutoDeleteMonths(runtime, proposal.monthCount),
-      ),
-    }));
+    runAction(async () => {
+      const counts = await setAutoDeleteMonths(runtime, proposal.monthCount);
+      return {
+        message: text.statusOn,
+        detail: counts ? describeCleanup(counts) : text.deferred,
+      };
+    });
   };
   const cleanUpNow = () =>
     runAction(async () => ({
