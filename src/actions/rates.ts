@@ -5,12 +5,22 @@ import {
   FEED_BASE_CURRENCY,
   normalizeManualRate,
   type Rate,
+  type StoredRate,
 } from '@domain/money/rates';
 import type {RatesResponse} from '@domain/money/ratesResponse';
 import {commitWrite} from './commitWrite';
 import type {Runtime} from './runtime';
 
 const REFRESH_INTERVAL_MS = 3_600_000;
+
+// A rate typed while the clock was set forward would outrank every later one.
+const buildFutureRateDeletes = (latestRates: StoredRate[], maxTime: number) =>
+  latestRates
+    .filter(({isManual, fetchedAt}) => isManual && fetchedAt > maxTime)
+    .map(({currency}) => ({
+      sql: 'DELETE FROM rates WHERE currency = ? AND isManual AND fetchedAt > ?',
+      params: [currency, maxTime],
+    }));
 
 /** Stores `response` as the table of the day on which it was fetched. */
 export const storeRates = (
@@ -21,16 +31,16 @@ export const storeRates = (
     const {base} = response;
     const fetchedAt = Date.parse(response.fetchedAt);
     // A table dated far ahead would stay the latest one indefinitely.
-    const isFromFuture = fetchedAt > runtime.services.getNow() + MS_PER_DAY;
-    if (base !== FEED_BASE_CURRENCY || isFromFuture) {
+    const maxTime = runtime.services.getNow() + MS_PER_DAY;
+    if (base !== FEED_BASE_CURRENCY || fetchedAt < 0 || fetchedAt > maxTime) {
       throw new RangeError(
         `Unusable rates: base ${base}, fetchedAt ${response.fetchedAt}`,
       );
     }
     const date = toDay(fetchedAt);
-    const manualCurrencies = runtime.store
-      .getState()
-      .latestRates.filter(rate => rate.isManual && rate.date === date)
+    const {latestRates} = runtime.store.getState();
+    const manualCurrencies = latestRates
+      .filter(rate => rate.isManual && rate.date === date)
       .map(rate => rate.currency);
     const skippedCurrencies = new Set([base, ...manualCurrencies]);
     const rows = Object.entries(response.rates)
@@ -43,7 +53,10 @@ export const storeRates = (
         fetchedAt,
         isManual: false,
       }));
-    return buildInserts('rates', rows, 'REPLACE');
+    return [
+      ...buildFutureRateDeletes(latestRates, maxTime),
+      ...buildInserts('rates', rows, 'REPLACE'),
+    ];
   });
 
 /** Fetches rates unless the stored ones are under an hour old. */

@@ -96,7 +96,7 @@ const runLookup = async (lookup: Lookup): Promise<ResolvedReceipt | null> => {
   if (!receipt || !canLookUp(receipt)) {
     return null;
   }
-  const {country, currency, pdfPath, qrText} = receipt;
+  const {country, pdfPath, qrText} = receipt;
 
   if (qrText === null) {
     const pdfResult = await services.resolver.extractPdfLink(pdfPath!);
@@ -113,7 +113,7 @@ const runLookup = async (lookup: Lookup): Promise<ResolvedReceipt | null> => {
 
   const result = await services.resolver.resolveReceipt({country, qrText});
   if (result.status === 'resolved') {
-    return isPlausibleReply(result.receipt, currency)
+    return isPlausibleReply(result.receipt, receipt)
       ? storeReply(lookup, result.receipt)
       : storeFailure(lookup, 'unavailable');
   }

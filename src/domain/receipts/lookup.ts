@@ -10,6 +10,8 @@ const RETRY_DELAYS_MS = [0, 1, 5, 30, 120, 360].map(
 );
 /** In major units. Below it, a line with four decimals is an exact integer. */
 const MAX_RESOLVED_NUMBER = 1e11;
+/** Android cannot read back a row of 2 MB, and no till prints such a name. */
+const MAX_RESOLVED_TEXT_LENGTH = 2000;
 
 export const isTemporaryFailure = (
   failure: LookupFailure,
@@ -44,13 +46,22 @@ export const isRetryDue = (
 export const canLookUp = ({status, qrText, pdfPath}: Receipt): boolean =>
   status !== 'saved' && (qrText !== null || pdfPath !== null);
 
-/** Rejects a well-formed reply that cannot describe a receipt in `currency`. */
+/** Rejects a well-formed reply that cannot describe the scanned receipt. */
 export const isPlausibleReply = (
-  resolved: ResolvedReceipt,
-  currency: string | null,
-): boolean =>
-  resolved.currency === currency &&
-  resolved.items
-    .flatMap(item => [item.quantity, item.unitPrice, item.lineTotal])
-    .concat(resolved.total)
-    .every(value => Math.abs(value) < MAX_RESOLVED_NUMBER);
+  {shop, dateTime, currency, total, items}: ResolvedReceipt,
+  receipt: Pick<Receipt, 'currency' | 'issuedAt'>,
+): boolean => {
+  const numbers = items.flatMap(({quantity, unitPrice, lineTotal}) => [
+    quantity,
+    unitPrice,
+    lineTotal,
+    lineTotal / (quantity || 1),
+  ]);
+  const texts = [shop.name, shop.city ?? '', ...items.map(({name}) => name)];
+  return (
+    currency === receipt.currency &&
+    Math.abs(Date.parse(dateTime) - (receipt.issuedAt ?? 0)) <= MS_PER_DAY &&
+    [total, ...numbers].every(value => Math.abs(value) < MAX_RESOLVED_NUMBER) &&
+    texts.every(text => text.length <= MAX_RESOLVED_TEXT_LENGTH)
+  );
+};
