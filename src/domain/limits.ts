@@ -6,3 +6,4 @@ export const MAX_APR = 200;
 export const MAX_FUTURE_DAYS = 1;
 export const MIN_DAY = '1970-01-01';
 export const MAX_DAY = '9999-12-31';
+export const MAX_TIMESTAMP = Date.parse(MAX_DAY);

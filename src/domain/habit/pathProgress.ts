@@ -1,10 +1,14 @@
 import {z} from 'zod';
+import {MAX_TIMESTAMP} from '../limits';
 import type {StepKey} from './pathSteps';
 
 const stepRecordSchema = z.discriminatedUnion('status', [
   z.object({status: z.literal('postponed')}),
   z.object({status: z.literal('done_assisted')}),
-  z.object({status: z.literal('mastered'), doneUnaidedAt: z.number()}),
+  z.object({
+    status: z.literal('mastered'),
+    doneUnaidedAt: z.number().min(0).max(MAX_TIMESTAMP),
+  }),
 ]);
 
 /** Never fails: a damaged step is dropped, and the other steps are kept. */

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {isCurrencyCode} from '@data/currencies';
+import {MAX_TIMESTAMP} from '../limits';
 
 export const LENSES = ['days', 'USD', 'EUR', 'BTC'] as const;
 export const CADENCES = ['day', 'week', 'month'] as const;
@@ -22,7 +23,7 @@ const createSettingsSchema = (defaultHomeCurrency: string) =>
     isUsageSharingEnabled: z.boolean().catch(false),
     /** The copied receipt link that was last offered, so that it is offered once. */
     lastOfferedFiscalId: z.string().nullable().catch(null),
-    lastBackupAt: z.number().nullable().catch(null),
+    lastBackupAt: z.number().min(0).max(MAX_TIMESTAMP).nullable().catch(null),
   });
 
 export type Settings = z.infer<ReturnType<typeof createSettingsSchema>>;
