@@ -20,24 +20,21 @@ export const refreshStore = async (
   otherState: Partial<AppState> = {},
 ): Promise<void> => {
   const today = toDay(services.getNow());
-  const revision = store.getState().revision + 1;
-  try {
-    const overview = await queryOverview(
-      database,
-      settings.homeCurrency,
-      today,
-    );
-    store.setState({
-      ...overview,
-      ...otherState,
-      settings,
-      today,
-      revision,
-      refreshError: null,
-    });
-  } catch (refreshError) {
-    store.setState({...otherState, settings, refreshError});
-  }
+  const overviewState = await queryOverview(
+    database,
+    settings.homeCurrency,
+    today,
+  ).then(
+    overview => ({...overview, refreshError: null}),
+    (refreshError: unknown) => ({refreshError}),
+  );
+  store.setState(({revision}) => ({
+    ...overviewState,
+    ...otherState,
+    settings,
+    today,
+    revision: revision + 1,
+  }));
 };
 
 /** Runs `prepareWrite` in the write queue and commits its statements atomically. */

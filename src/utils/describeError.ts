@@ -6,7 +6,8 @@ import {ValidationError} from '@domain/ValidationError';
 import {formatDay} from './formatDate';
 
 const {errors} = strings;
-const STORAGE_FULL_PATTERN = /SQLITE_FULL|disk is full|ENOSPC|no space left/i;
+const STORAGE_FULL_PATTERN =
+  /SQLITE_FULL|disk is full|ENOSPC|no space left|out of space|enough space/i;
 
 const describeViolation = (violation: LedgerViolation, today: Day) => {
   switch (violation.code) {
