@@ -4,7 +4,7 @@ import {
   requestReminderPermission,
   syncRemindersOnChange,
 } from '@actions/reminders';
-import {getEndOfDay} from '@domain/calendar/day';
+import {getEndOfDay, toDay} from '@domain/calendar/day';
 import {useAppStore} from './useAppStore';
 import {useRuntime} from './useRuntime';
 
@@ -14,29 +14,35 @@ const MIDNIGHT_MARGIN_MS = 1000;
 /** Runs the recurring work at start-up, on return, on reconnect and at midnight. */
 export const useForegroundWork = (): void => {
   const runtime = useRuntime();
-  const today = useAppStore(state => state.today);
   const hasReminders = useAppStore(
     ({accounts, settings}) =>
       accounts.length > 0 && settings.areRemindersEnabled,
   );
 
   useEffect(() => {
-    const {events} = runtime.services;
-    runForegroundWork(runtime);
+    const {events, getNow} = runtime.services;
+    let midnightTimer: ReturnType<typeof setTimeout> | undefined;
+    // Each run restarts the timer, because the clock or time zone may have changed.
+    const runWork = () => {
+      const now = getNow();
+      clearTimeout(midnightTimer);
+      midnightTimer = setTimeout(
+        runWork,
+        getEndOfDay(toDay(now)) - now + MIDNIGHT_MARGIN_MS,
+      );
+      runForegroundWork(runtime);
+    };
+    runWork();
     const subscriptions = [
-      events.onForeground(() => runForegroundWork(runtime)),
+      events.onForeground(runWork),
       events.onReconnect(() => runNetworkWork(runtime)),
       syncRemindersOnChange(runtime),
     ];
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    return () => {
+      clearTimeout(midnightTimer);
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    };
   }, [runtime]);
-
-  useEffect(() => {
-    const delayMs =
-      getEndOfDay(today) - runtime.services.getNow() + MIDNIGHT_MARGIN_MS;
-    const timer = setTimeout(() => runForegroundWork(runtime), delayMs);
-    return () => clearTimeout(timer);
-  }, [runtime, today]);
 
   // The first reminder exists once onboarding has set a cadence and an account.
   useEffect(() => {
