@@ -1,4 +1,3 @@
-import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -13,19 +12,13 @@ import {useForegroundWork} from '@hooks/useForegroundWork';
 import {useOpenRuntime} from '@hooks/useOpenRuntime';
 import type {Services} from '@interfaces/services';
 import {RootStack} from '@navigation/RootStack';
-import {FailureScreen} from '@screens/[startup]/FailureScreen';
+import {
+  FailureScreen,
+  RenderErrorBoundary,
+} from '@screens/[startup]/FailureScreen';
 import {LoadingScreen} from '@screens/[startup]/LoadingScreen';
 
 const {errors} = strings;
-
-const RenderFailure = ({error, resetErrorBoundary}: FallbackProps) => (
-  <FailureScreen
-    title={errors.renderFailedTitle}
-    message={errors.renderFailed}
-    error={error}
-    onRetry={resetErrorBoundary}
-  />
-);
 
 const OpenedApp = () => {
   useForegroundWork();
@@ -44,7 +37,7 @@ export const App = ({services}: {services: Services}) => {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppTheme mode="system">
-          <ErrorBoundary FallbackComponent={RenderFailure}>
+          <RenderErrorBoundary>
             {state.status === 'opening' && <LoadingScreen />}
             {state.status === 'failed' && (
               <FailureScreen
@@ -59,7 +52,7 @@ export const App = ({services}: {services: Services}) => {
                 <OpenedApp />
               </RuntimeContext>
             )}
-          </ErrorBoundary>
+          </RenderErrorBoundary>
         </AppTheme>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,1 +1,2 @@
 export {FailureScreen} from './FailureScreen';
+export {RenderErrorBoundary} from './RenderErrorBoundary';
