@@ -1,5 +1,5 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator} from 'react-native';
 import {RADIUS, SPACING} from '@constants/theme/metrics';
 import {createStylesHook, useColors} from '@hooks/useColors';
 import {AppText} from '../AppText';
@@ -44,7 +44,7 @@ export const Button = ({
       style={[styles.button, styles[variant], style]}
       {...touchableProps}>
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors[color]} size={18} />
+        <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
         icon && <Icon icon={icon} color={color} size={16} />
       )}

@@ -42,7 +42,9 @@ export const GroupedList = <Item,>({
       contentContainerStyle={useContentPadding()}
       keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}
-      initialNumToRender={12}
+      // Section headers and footers count as items too.
+      initialNumToRender={10}
+      maxToRenderPerBatch={6}
       windowSize={5}
       onEndReached={onEndReached}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
