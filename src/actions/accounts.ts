@@ -11,18 +11,16 @@ import {buildUpdate} from '@db/sql';
 import type {Day} from '@domain/calendar/day';
 import {
   assertActive,
+  findLoanPaidFrom,
   getAccount,
   isActive,
   type Account,
   type AccountDetails,
 } from '@domain/ledger/account';
-import {
-  findLoanPaidFrom,
-  listOtherSpendingAccounts,
-} from '@domain/ledger/archiving';
 import type {Entry} from '@domain/ledger/entry';
+import {listOtherFlowAccounts} from '@domain/ledger/flowAccounts';
 import {LedgerError} from '@domain/ledger/LedgerError';
-import {getAccountLines, sumAmounts} from '@domain/ledger/transaction';
+import {getPlannedBalance} from '@domain/ledger/planning/getPlannedBalance';
 import type {CurrentRunway} from '@domain/runway/countdown';
 import {normalizeText} from '@domain/text/normalizeText';
 import {ValidationError} from '@domain/ValidationError';
@@ -127,7 +125,7 @@ export const editAccount = (
 const assertArchivable = (account: Account, accounts: readonly Account[]) => {
   assertActive(account);
   const text = strings.accounts.archive;
-  if (listOtherSpendingAccounts(accounts, account.id).length === 0) {
+  if (listOtherFlowAccounts(accounts, account.id).length === 0) {
     throw new ValidationError(text.lastAccount(account.name));
   }
   const loan = findLoanPaidFrom(accounts, account.id);
@@ -150,10 +148,7 @@ const planArchive = async (
     closingEntry ? [{entry: closingEntry}] : [],
     services.getNow(),
   );
-  if (
-    account.balance + sumAmounts(getAccountLines(plan.transactions, id)) !==
-    0
-  ) {
+  if (getPlannedBalance(account, plan) !== 0) {
     throw new LedgerError({code: 'nonZeroBalance', accountName: account.name});
   }
   return plan;

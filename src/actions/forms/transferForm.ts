@@ -2,6 +2,9 @@ import {z} from 'zod';
 import {strings} from '@constants/languages';
 import {getAccount} from '@domain/ledger/account';
 import type {TransferEntry} from '@domain/ledger/entry';
+import type {Transaction} from '@domain/ledger/transaction';
+import {formatAmountInput} from '@domain/money/formatMoney';
+import type {DecimalMark} from '@domain/money/parseAmount';
 import {
   createAmountField,
   createDateField,
@@ -48,4 +51,24 @@ export const createTransferSchema: FormSchemaFactory<
       kind: 'transfer' as const,
       targetAmount: fields.targetAmount ?? fields.amount,
     }));
+};
+
+/** Returns the values that would save the transfer again, for a correction. */
+export const toTransferFormValues = (
+  {lines, date, note}: Transaction,
+  decimalMark: DecimalMark,
+): TransferFormValues => {
+  const sourceLine = lines[0];
+  const targetLine = lines[1]!;
+  const sentMoney = {...sourceLine, amount: -sourceLine.amount};
+  const isForeign = sourceLine.currency !== targetLine.currency;
+  return {
+    accountId: sourceLine.accountId!,
+    targetAccountId: targetLine.accountId!,
+    amount: formatAmountInput(sentMoney, decimalMark),
+    targetAmount: isForeign ? formatAmountInput(targetLine, decimalMark) : '',
+    date,
+    note,
+    isInBalance: false,
+  };
 };

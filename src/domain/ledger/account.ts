@@ -62,6 +62,14 @@ export const getAccount = (
   return account;
 };
 
+export const findLoanPaidFrom = (
+  accounts: readonly Account[],
+  accountId: string,
+): Account | undefined =>
+  accounts.find(
+    account => isActive(account) && account.loan?.payingAccountId === accountId,
+  );
+
 export const assertActive = ({
   name,
   archivedDay,

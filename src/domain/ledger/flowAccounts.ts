@@ -13,6 +13,11 @@ export const listFlowAccounts = (
     account => acceptsFlows(account) || account.id === selectedId,
   );
 
+export const listOtherFlowAccounts = (
+  accounts: readonly Account[],
+  accountId: string,
+): Account[] => listFlowAccounts(accounts).filter(({id}) => id !== accountId);
+
 /** Returns the first of `preferredIds` that accepts flows, else any account that does. */
 export const getDefaultFlowAccount = (
   accounts: readonly Account[],

@@ -14,6 +14,12 @@ test('a save says how the runway changed', async ({app}) => {
   await expect(app.getToast()).toContainText('Runway 54 → 45 days');
 });
 
+test('choosing the target as the source swaps the accounts', async ({app}) => {
+  await app.selectOption('From', 'Dollars');
+
+  await expect(app.getButton('To: Bank')).toBeVisible();
+});
+
 test('undo reverses the save', async ({app}) => {
   await app.tapButton('Save transfer');
 

@@ -3,6 +3,8 @@ export const transfer = {
   subtitle: 'Between accounts',
   from: 'From',
   to: 'To',
+  borrowingHint: 'Money taken from a loan adds to what you owe.',
+  loanHint: 'To pay a loan, record a payment under Debts.',
   received: (name: string) => `What arrived in ${name}`,
   save: 'Save transfer',
   saved: 'Transfer saved',

@@ -7,11 +7,8 @@ import {PageScroll} from '@components/templates/PageScroll';
 import {strings} from '@constants/languages';
 import {queryLastLineDay} from '@db/queries/bookBalance';
 import {findLatestDay} from '@domain/calendar/day';
-import {getAccount} from '@domain/ledger/account';
-import {
-  findLoanPaidFrom,
-  listOtherSpendingAccounts,
-} from '@domain/ledger/archiving';
+import {findLoanPaidFrom, getAccount} from '@domain/ledger/account';
+import {listOtherFlowAccounts} from '@domain/ledger/flowAccounts';
 import {useAppStore} from '@hooks/useAppStore';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import type {RootScreenProps} from '@interfaces/routes';
@@ -28,7 +25,7 @@ export const ArchiveAccountScreen = ({
   const today = useAppStore(state => state.today);
   const lastLineQuery = useLiveQuery(queryLastLineDay, accountId);
   const account = getAccount(accounts, accountId);
-  const otherAccounts = listOtherSpendingAccounts(accounts, accountId);
+  const otherAccounts = listOtherFlowAccounts(accounts, accountId);
   const loan = findLoanPaidFrom(accounts, accountId);
 
   const renderRefusal = (message: string, action: ButtonAction) => (

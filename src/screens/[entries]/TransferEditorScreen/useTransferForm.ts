@@ -1,7 +1,15 @@
 import {useWatch} from 'react-hook-form';
-import {createTransferSchema} from '@actions/forms/transferForm';
-import {getAccount, isActive} from '@domain/ledger/account';
-import type {Line, Transaction} from '@domain/ledger/transaction';
+import {
+  createTransferSchema,
+  toTransferFormValues,
+} from '@actions/forms/transferForm';
+import {getAccount, isActive, type Account} from '@domain/ledger/account';
+import {listFlowAccounts} from '@domain/ledger/flowAccounts';
+import type {Transaction} from '@domain/ledger/transaction';
+import {
+  getDefaultTransferAccountIds,
+  type TransferAccountIds,
+} from '@domain/ledger/transferAccounts';
 import {formatAmountInput} from '@domain/money/formatMoney';
 import {useAppStore} from '@hooks/useAppStore';
 import {useChangePreview} from '@hooks/useChangePreview';
@@ -10,47 +18,30 @@ import {usePrefill} from '@hooks/usePrefill';
 import {useRuntime} from '@hooks/useRuntime';
 import {useFormOutput, useSchemaForm} from '@hooks/useSchemaForm';
 
-export interface TransferFormOptions {
+export interface TransferFormOptions extends Partial<TransferAccountIds> {
   original?: Transaction;
-  accountId?: string;
-  targetAccountId?: string;
 }
 
 export const useTransferForm = ({
   original,
-  accountId,
-  targetAccountId,
+  ...accountIds
 }: TransferFormOptions) => {
   const {decimalMark} = useRuntime().services;
   const accounts = useAppStore(state => state.accounts);
   const today = useAppStore(state => state.today);
-  const activeAccounts = accounts.filter(isActive);
-  const findOtherAccountId = (excludedId?: string) =>
-    activeAccounts.find(({id}) => id !== excludedId)!.id;
-  const formatLine = (line?: Line) =>
-    line
-      ? formatAmountInput({...line, amount: Math.abs(line.amount)}, decimalMark)
-      : '';
-
-  const [sourceLine, targetLine] = original?.lines ?? [];
-  const initialSourceId =
-    sourceLine?.accountId ?? accountId ?? findOtherAccountId(targetAccountId);
-  const form = useSchemaForm(createTransferSchema, {
-    accountId: initialSourceId,
-    targetAccountId:
-      targetLine?.accountId ??
-      targetAccountId ??
-      findOtherAccountId(initialSourceId),
-    amount: formatLine(sourceLine),
-    targetAmount:
-      sourceLine?.currency === targetLine?.currency
-        ? ''
-        : formatLine(targetLine),
-    date: original?.date ?? today,
-    note: original?.note ?? '',
-    isInBalance: false,
-  });
-
+  const form = useSchemaForm(
+    createTransferSchema,
+    original
+      ? toTransferFormValues(original, decimalMark)
+      : {
+          ...getDefaultTransferAccountIds(accounts, accountIds),
+          amount: '',
+          targetAmount: '',
+          date: today,
+          note: '',
+          isInBalance: false,
+        },
+  );
   const [sourceId, targetId, amountText, date] = useWatch({
     control: form.control,
     name: ['accountId', 'targetAccountId', 'amount', 'date'],
@@ -71,13 +62,30 @@ export const useTransferForm = ({
     original?.id,
   );
 
+  // Choosing the account that is on the other side reverses the direction.
+  const handleSourceSelect = ({id}: Account) => {
+    if (id === targetId && !source.loan) {
+      form.setValue('targetAccountId', sourceId);
+    }
+  };
+  const handleTargetSelect = ({id}: Account) => {
+    if (id === sourceId) {
+      form.setValue('accountId', targetId);
+    }
+  };
+
   return {
     form,
-    activeAccounts,
+    sourceAccounts: accounts.filter(
+      account => isActive(account) || account.id === sourceId,
+    ),
+    targetAccounts: listFlowAccounts(accounts, targetId),
     source,
     target,
     date,
     preview,
     markTargetAmountEdited,
+    handleSourceSelect,
+    handleTargetSelect,
   };
 };

@@ -1,16 +1,12 @@
 import {strings} from '@constants/languages';
-import {isActive, type Account} from '@domain/ledger/account';
+import type {Account} from '@domain/ledger/account';
 import {useAppNavigation} from '@hooks/useAppNavigation';
-import {useAppStore} from '@hooks/useAppStore';
 import {DebtPanel} from './DebtPanel';
 
 const text = strings.debts;
 
 export const CardPanel = ({account}: {account: Account}) => {
   const navigation = useAppNavigation();
-  const payingAccount = useAppStore(({accounts}) =>
-    accounts.filter(isActive).find(({kind}) => kind !== 'debt'),
-  );
   if (account.balance >= 0) {
     return (
       <DebtPanel
@@ -26,10 +22,7 @@ export const CardPanel = ({account}: {account: Account}) => {
       mainAction={{
         label: text.repay,
         onPress: () =>
-          navigation.navigate('TransferEditor', {
-            accountId: payingAccount?.id,
-            targetAccountId: account.id,
-          }),
+          navigation.navigate('TransferEditor', {targetAccountId: account.id}),
       }}
     />
   );

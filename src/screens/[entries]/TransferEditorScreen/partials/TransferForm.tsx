@@ -6,21 +6,25 @@ import {InBalanceField} from '@components/organisms/InBalanceField';
 import {RunwayPreview} from '@components/organisms/RunwayPreview';
 import {FormPage} from '@components/templates/FormPage';
 import {strings} from '@constants/languages';
+import {isLoan} from '@domain/ledger/account';
 import {useSaveEntry} from '@hooks/useSaveEntry';
 import {useTransferForm, type TransferFormOptions} from '../useTransferForm';
 
-const {common, transfer: text} = strings;
+const {common, flows, transfer: text} = strings;
 
 export const TransferForm = (options: TransferFormOptions) => {
   const {original} = options;
   const {
     form,
-    activeAccounts,
+    sourceAccounts,
+    targetAccounts,
     source,
     target,
     date,
     preview,
     markTargetAmountEdited,
+    handleSourceSelect,
+    handleTargetSelect,
   } = useTransferForm(options);
   const saveEntry = useSaveEntry(text.saved, original?.id);
   const {control} = form;
@@ -43,13 +47,17 @@ export const TransferForm = (options: TransferFormOptions) => {
         control={control}
         name="accountId"
         label={text.from}
-        accounts={activeAccounts}
+        hint={source.loan ? text.borrowingHint : undefined}
+        accounts={sourceAccounts}
+        onSelect={handleSourceSelect}
       />
       <AccountField
         control={control}
         name="targetAccountId"
         label={text.to}
-        accounts={activeAccounts}
+        hint={sourceAccounts.some(isLoan) ? text.loanHint : undefined}
+        accounts={targetAccounts}
+        onSelect={handleTargetSelect}
       />
       {source.currency !== target.currency && (
         <AmountField
@@ -61,7 +69,12 @@ export const TransferForm = (options: TransferFormOptions) => {
         />
       )}
       <DateField control={control} name="date" />
-      <TextField control={control} name="note" label={common.fields.note} />
+      <TextField
+        control={control}
+        name="note"
+        label={common.fields.note}
+        placeholder={flows.notePlaceholder}
+      />
       <InBalanceField
         control={control}
         name="isInBalance"
