@@ -1,6 +1,7 @@
 import {strings} from '@constants/languages';
 import type {Account} from '@domain/ledger/account';
 import {formatMoney} from '@domain/money/formatMoney';
+import type {Money} from '@domain/money/money';
 import type {DecimalMark} from '@domain/money/parseAmount';
 import {getRunwayDays, type CurrentRunway} from '@domain/runway/countdown';
 import {
@@ -8,6 +9,7 @@ import {
   getActiveLens,
   type LensContext,
 } from '@domain/runway/lens';
+import {describeBalance} from './describeBalance';
 import {formatRunwayDays, formatRunwayNumber} from './formatDays';
 
 interface Figures extends LensContext {
@@ -34,22 +36,17 @@ export const describeChange = (
     );
   }
 
-  const formatBalance = ({balance, currency}: Account) =>
+  const formatAmount = (money: Money) =>
     formatMoney(
-      convertToLens(
-        {amount: balance, currency},
-        getActiveLens(after),
-        after.converter,
-      ),
+      convertToLens(money, getActiveLens(after), after.converter),
       decimalMark,
     );
-  for (const account of after.accounts) {
-    const previous = before.accounts.find(({id}) => id === account.id);
-    if (previous && previous.balance !== account.balance) {
-      return strings.common.valueChange(
-        account.name,
-        formatBalance(previous),
-        formatBalance(account),
+  for (const {id, name, balance} of after.accounts) {
+    const previous = before.accounts.find(account => account.id === id);
+    if (previous && previous.balance !== balance) {
+      return strings.common.accountBalance(
+        name,
+        describeBalance(previous, balance, formatAmount),
       );
     }
   }

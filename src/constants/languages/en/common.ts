@@ -34,6 +34,9 @@ export const common = {
     `Runway ${before} → ${after}`,
   valueChange: (name: string, before: string, after: string) =>
     `${name} ${before} → ${after}`,
+  balance: 'Balance',
+  owed: 'Owed',
+  accountBalance: (name: string, balance: string) => `${name} · ${balance}`,
   accountKinds: {
     bank: 'Bank',
     cash: 'Cash',

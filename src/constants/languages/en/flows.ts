@@ -34,9 +34,6 @@ export const flows = {
   kinds: {expense, income, refund},
   notePlaceholder: 'What for? (optional)',
   accountAmountHint: 'Type the amount that your account shows.',
-  balance: (amount: string) => `Balance ${amount}`,
-  balanceChange: (before: string, after: string) =>
-    `Balance ${before} → ${after}`,
   isRefund: 'Refund',
   isRefundHint: 'This money came back to you.',
 };

@@ -8,11 +8,10 @@ import {ReceiptField} from '@components/organisms/ReceiptField';
 import {RunwayPreview} from '@components/organisms/RunwayPreview';
 import {FormPage} from '@components/templates/FormPage';
 import {strings} from '@constants/languages';
-import type {Account} from '@domain/ledger/account';
 import {getPlannedBalance} from '@domain/ledger/planning/getPlannedBalance';
-import type {LedgerPlan} from '@domain/ledger/planning/planChanges';
 import {useLens} from '@hooks/useLens';
 import {useSaveEntry} from '@hooks/useSaveEntry';
+import {describeBalance} from '@utils/describeBalance';
 import type {FlowSetup} from '../flowSetup';
 import {useFlowForm} from '../useFlowForm';
 import {ExpenseOptions} from './ExpenseOptions';
@@ -20,21 +19,6 @@ import {SourceField} from './SourceField';
 import {SuggestedCategoryField} from './SuggestedCategoryField';
 
 const {common, flows} = strings;
-
-const useBalanceHint = (account: Account, plan: LedgerPlan | undefined) => {
-  const {formatAmount} = useLens();
-  const formatBalance = (amount: number) =>
-    formatAmount({amount, currency: account.currency});
-  const balanceAfter = plan
-    ? getPlannedBalance(account, plan)
-    : account.balance;
-  return balanceAfter === account.balance
-    ? flows.balance(formatBalance(account.balance))
-    : flows.balanceChange(
-        formatBalance(account.balance),
-        formatBalance(balanceAfter),
-      );
-};
 
 export const FlowForm = (setup: FlowSetup) => {
   const {type, original, recentFlows} = setup;
@@ -54,7 +38,10 @@ export const FlowForm = (setup: FlowSetup) => {
   const {control, setValue} = form;
   const text = flows.kinds[kind];
   const saveEntry = useSaveEntry(text.saved, original?.id);
-  const balanceHint = useBalanceHint(account, plan);
+  const {formatAmount} = useLens();
+  const balanceAfter = plan
+    ? getPlannedBalance(account, plan)
+    : account.balance;
   return (
     <FormPage
       title={original ? common.correctTitle : text.title}
@@ -85,7 +72,7 @@ export const FlowForm = (setup: FlowSetup) => {
         control={control}
         name="accountId"
         label={text.account}
-        hint={balanceHint}
+        hint={describeBalance(account, balanceAfter, formatAmount)}
         accounts={accounts}
       />
       <RunwayPreview runway={runway} />
