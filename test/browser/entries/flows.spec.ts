@@ -61,6 +61,16 @@ test.describe('Add income', () => {
     await expect(app.getHeadline()).toHaveText('45');
   });
 
+  test('a change of currency checks the amount again', async ({app}) => {
+    await app.fillField('Amount', '0.005');
+    await app.tapButton('Save income');
+    await expect(app.getText('EUR has at most 2 decimals.')).toBeVisible();
+
+    await selectCurrency(app, 'BTC');
+
+    await expect(app.getText('Reads as ₿0.00500000')).toBeVisible();
+  });
+
   test('a date before the opening leads to an earlier balance', async ({
     app,
     page,

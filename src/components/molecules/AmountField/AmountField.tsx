@@ -1,4 +1,5 @@
 import {faPlusMinus} from '@fortawesome/free-solid-svg-icons/faPlusMinus';
+import {useEffect, useEffectEvent} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
@@ -49,6 +50,14 @@ export const AmountField = <Values extends FieldValues, Output>({
   const {field, fieldState} = useController({control, name});
   const amountText: string = field.value;
   const parsed = parseMoney(amountText, currency, decimalMark);
+  // An error such as too many decimals depends on the currency.
+  const revalidateField = useEffectEvent(() => {
+    if (fieldState.invalid) {
+      field.onChange(amountText);
+    }
+  });
+  useEffect(() => revalidateField(), [currency]);
+
   const changeText = (nextText: string) => {
     field.onChange(nextText);
     onChangeText?.(nextText);

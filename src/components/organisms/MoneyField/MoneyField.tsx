@@ -16,6 +16,7 @@ interface MoneyFieldProps<
   /** The form value that holds the currency code. */
   currencyName: FieldPathByValue<Values, string>;
   isLarge?: boolean;
+  allowsNegative?: boolean;
   onSelectCurrency?(): void;
 }
 

@@ -1,15 +1,12 @@
-import {useState} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
-import {Keyboard} from 'react-native';
 import type {AccountFormValues} from '@actions/forms/accountForm';
-import {AmountField} from '@components/molecules/AmountField';
 import {TextField} from '@components/molecules/TextField';
 import {strings} from '@constants/languages';
 import type {AccountKind} from '@domain/ledger/account';
 import {useAppStore} from '@hooks/useAppStore';
 import {getAccountDefaults} from '@utils/accountDefaults';
 import {AccountKindField} from '../AccountKindField';
-import {CurrencySheet} from '../CurrencySheet';
+import {MoneyField} from '../MoneyField';
 
 interface NewAccountFieldsProps {
   homeCurrency: string;
@@ -23,9 +20,8 @@ export const NewAccountFields = ({
 }: NewAccountFieldsProps) => {
   const {control, getValues, setValue, clearErrors} =
     useFormContext<Omit<AccountFormValues, 'date' | 'isInRunway'>>();
-  const [kind, currency] = useWatch({control, name: ['kind', 'currency']});
+  const kind = useWatch({control, name: 'kind'});
   const accounts = useAppStore(state => state.accounts);
-  const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
 
   const replaceUneditedDefaults = (nextKind: AccountKind) => {
     const defaults = getAccountDefaults(kind, homeCurrency, accounts);
@@ -46,15 +42,11 @@ export const NewAccountFields = ({
         allowsCard={allowsCard}
         onSelect={replaceUneditedDefaults}
       />
-      <AmountField
+      <MoneyField
         control={control}
         name="balance"
         label={kind === 'debt' ? strings.balance.owes : strings.balance.holds}
-        currency={currency}
-        onCurrencyPress={() => {
-          Keyboard.dismiss();
-          setIsChoosingCurrency(true);
-        }}
+        currencyName="currency"
         isLarge
         allowsNegative
         autoFocus
@@ -64,15 +56,6 @@ export const NewAccountFields = ({
         name="name"
         label={strings.common.fields.name}
         selectTextOnFocus
-      />
-      <CurrencySheet
-        isOpen={isChoosingCurrency}
-        onClose={() => setIsChoosingCurrency(false)}
-        value={currency}
-        onSelect={code => {
-          setValue('currency', code);
-          clearErrors('balance');
-        }}
       />
     </>
   );
