@@ -67,6 +67,25 @@ test('the runway keeps falling while the user is away', async ({app}) => {
   await expect(app.getText('Last updated 31 days ago')).toBeVisible();
 });
 
+test('with no account counting, Home gives that as the reason', async ({
+  app,
+  page,
+}) => {
+  await app.openSample('one-month');
+  await app.openTab('Accounts');
+  await app.tapButton('Details');
+  await app.tapButton('Edit');
+  await page.getByRole('switch', {name: 'Counts toward runway'}).click();
+  await app.tapButton('Save account');
+  await app.getToast().waitFor();
+  await app.tapButton('Back');
+
+  await app.openTab('Home');
+
+  await expect(app.getText(/needs an account that counts/)).toBeVisible();
+  await expect(app.getText(/14 days/)).toHaveCount(0);
+});
+
 test('the data survives a reload', async ({app, page}) => {
   await app.openSample('one-month');
 

@@ -25,7 +25,9 @@ const StepCard = ({step}: {step: StepStatus}) => {
   const runtime = useRuntime();
   const {runAction} = useAction();
   const {openStep} = usePathNavigation();
-  const hasRunway = useAppStore(({runway}) => runway.estimate !== null);
+  const lacksHistory = useAppStore(
+    ({runway}) => runway.estimate === null && runway.startDay !== null,
+  );
   const {title, reason} = text.steps[step.key];
   const handlePostpone = () =>
     runAction(async () => {
@@ -44,7 +46,7 @@ const StepCard = ({step}: {step: StepStatus}) => {
       icon={step.lock ? faLockOpen : faArrowRight}
       onPress={() => openStep(getActionableStep(step))}
       cornerAction={{label: text.postpone, onPress: handlePostpone}}>
-      {!hasRunway && <NoRunwayNote />}
+      {lacksHistory && <NoRunwayNote />}
     </GuidanceCard>
   );
 };

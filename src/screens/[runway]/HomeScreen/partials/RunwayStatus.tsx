@@ -5,7 +5,7 @@ import {toDay} from '@domain/calendar/day';
 import {
   getRemainingDays,
   getRunOutTime,
-  type Countdown,
+  type CurrentRunway,
 } from '@domain/runway/countdown';
 import {useLens} from '@hooks/useLens';
 import {formatShortDay} from '@utils/formatDate';
@@ -13,7 +13,15 @@ import {CountdownClock} from './CountdownClock';
 
 const text = strings.home;
 
-const getReasonForNoClock = (countdown: Countdown, now: number) => {
+const getReasonForNoClock = (
+  {estimate: countdown, startDay}: CurrentRunway,
+  now: number,
+) => {
+  if (!countdown) {
+    return startDay === null
+      ? strings.runwayDetail.noAccounts.message
+      : text.noHistory;
+  }
   if (countdown.dayCount === Infinity) {
     return text.infinite;
   }
@@ -27,9 +35,7 @@ const getReasonForNoClock = (countdown: Countdown, now: number) => {
 export const RunwayStatus = ({now}: {now: number}) => {
   const {context, formatAmount, toHomeMoney} = useLens();
   const countdown = context.runway.estimate;
-  const reason = countdown
-    ? getReasonForNoClock(countdown, now)
-    : text.noHistory;
+  const reason = getReasonForNoClock(context.runway, now);
   if (!countdown || reason) {
     return <AppText color="onBrandMuted">{reason}</AppText>;
   }
