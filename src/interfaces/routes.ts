@@ -59,7 +59,8 @@ export type RootStackParams = {
   RunwayDetail: undefined;
   /** The menu's Streak screen, pushed over whatever a reminder interrupts. */
   StreakDetail: undefined;
-  UpdateBalance: (EntryEditorParams & {date?: Day}) | undefined;
+  UpdateBalance:
+    (EntryEditorParams & {date?: Day; hasPendingIncome?: boolean}) | undefined;
 
   // Entries and debts
   CategoryEditor: {type: CategoryType; categoryId?: string};

@@ -12,6 +12,7 @@ export type LedgerViolation =
       accountName: string;
       openingDay: Day;
       entryDay: Day;
+      isIncome: boolean;
     }
   | {code: 'openingAfterEntries'; firstEntryDay: Day}
   | {code: 'partsExceedFall'; transactionId: number; date: Day}

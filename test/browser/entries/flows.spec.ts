@@ -83,6 +83,7 @@ test.describe('Add income', () => {
 
     await app.tapButton('Add an earlier balance');
     await expect(app.getButton('Date: 30 April')).toBeVisible();
+    await expect(app.getField(/^Other income/)).toBeVisible();
     await page.getByRole('textbox').first().fill('3400');
     await app.tapButton('Save balance');
     await app.tapButton('Save income');

@@ -19,6 +19,7 @@ const getRemedy = (
           navigation.push('UpdateBalance', {
             accountId: violation.accountId,
             date: addDays(violation.entryDay, -1),
+            hasPendingIncome: violation.isIncome,
           }),
       };
     case 'partsExceedFall':

@@ -48,6 +48,8 @@ export const balance = {
   gainSource: 'Gain in value',
   incomeUntil: (date: string) => `Income from then until ${date}`,
   incomeHint: 'Leave it empty if nothing came in.',
+  otherIncomeUntil: (date: string) => `Other income from then until ${date}`,
+  otherIncomeHint: 'Leave out the one you’re adding. You’ll save it next.',
   save: 'Save balance',
   saved: 'Balance saved',
   savedWithIncome: 'Balance and income saved',

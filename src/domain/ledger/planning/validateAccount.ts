@@ -26,6 +26,7 @@ const assertEntriesFollowOpening = (
       accountName: account.name,
       openingDay: opening.date,
       entryDay: earlyLine.date,
+      isIncome: entries.some(({kind}) => kind === 'income'),
     });
   }
 };

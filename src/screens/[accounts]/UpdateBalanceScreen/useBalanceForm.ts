@@ -10,6 +10,7 @@ import {strings} from '@constants/languages';
 import {queryBookBalance} from '@db/queries/bookBalance';
 import type {Day} from '@domain/calendar/day';
 import {getAccount, isActive} from '@domain/ledger/account';
+import {getDefaultFlowAccount} from '@domain/ledger/flowAccounts';
 import {getTypedDifference, toStatedMoney} from '@domain/ledger/statedBalance';
 import type {Transaction} from '@domain/ledger/transaction';
 import {formatAmountInput} from '@domain/money/formatMoney';
@@ -25,6 +26,8 @@ export interface BalanceFormOptions {
   original?: Transaction;
   accountId?: string;
   date?: Day;
+  /** An income form below this screen will save its own entry. */
+  hasPendingIncome?: boolean;
 }
 
 export type BalanceFormState = ReturnType<typeof useBalanceForm>;
@@ -45,9 +48,7 @@ export const useBalanceForm = ({
   const originalLine = original?.lines[0];
   const initialAccount = getAccount(
     accounts,
-    originalLine?.accountId ??
-      accountId ??
-      activeAccounts.find(({loan}) => !loan)!.id,
+    originalLine?.accountId ?? accountId ?? getDefaultFlowAccount(accounts).id,
   );
   const form = useSchemaForm(createBalanceUpdateSchema, {
     accountId: initialAccount.id,

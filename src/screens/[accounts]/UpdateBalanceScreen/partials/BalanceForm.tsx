@@ -89,7 +89,12 @@ export const BalanceForm = (options: BalanceFormOptions) => {
           today={today}
         />
       )}
-      {mode.canAddIncome && <MissingIncomeFields {...state} />}
+      {mode.canAddIncome && (
+        <MissingIncomeFields
+          {...state}
+          hasPendingIncome={options.hasPendingIncome}
+        />
+      )}
       <RunwayPreview runway={state.preview.data?.runway} />
     </FormPage>
   );

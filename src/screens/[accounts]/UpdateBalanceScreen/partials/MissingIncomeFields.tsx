@@ -8,7 +8,7 @@ import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionTitle} from '@components/molecules/SectionTitle';
 import {strings} from '@constants/languages';
 import {formatDay} from '@utils/formatDate';
-import type {BalanceFormState} from '../useBalanceForm';
+import type {BalanceFormOptions, BalanceFormState} from '../useBalanceForm';
 
 const text = strings.balance;
 
@@ -20,7 +20,8 @@ export const MissingIncomeFields = ({
   today,
   isRise,
   markIncomeEdited,
-}: BalanceFormState) => {
+  hasPendingIncome,
+}: BalanceFormState & Pick<BalanceFormOptions, 'hasPendingIncome'>) => {
   const {control} = form;
   const {field} = useController({control, name: 'incomeKind'});
   const renderIncomeField = (label: string, hint?: string) => (
@@ -37,10 +38,10 @@ export const MissingIncomeFields = ({
   );
 
   if (mode.isBeforeOpening) {
-    return renderIncomeField(
-      text.incomeUntil(formatDay(account.openingDay, today)),
-      text.incomeHint,
-    );
+    const dateText = formatDay(account.openingDay, today);
+    return hasPendingIncome
+      ? renderIncomeField(text.otherIncomeUntil(dateText), text.otherIncomeHint)
+      : renderIncomeField(text.incomeUntil(dateText), text.incomeHint);
   }
   if (!isRise && field.value === 'none') {
     return (
