@@ -40,7 +40,7 @@ const assertUniqueName = (name: string, otherAccounts: Account[]) => {
   );
   if (duplicate) {
     throw new ValidationError(
-      strings.validation.duplicateAccount(duplicate.name),
+      strings.validation.duplicateAccount(duplicate.name, isActive(duplicate)),
       'name',
     );
   }

@@ -155,3 +155,9 @@ test.each([
     'can’t become a debt',
   );
 });
+
+test('a name that an archived account holds is refused as such', async () => {
+  await archiveAccount(runtime, await addOtherAccount({balance: 0}));
+
+  await expect(addOtherAccount()).rejects.toThrow('An archived account');
+});

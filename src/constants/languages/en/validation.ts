@@ -34,8 +34,10 @@ export const validation = {
   invalidApr: (maxApr: number) =>
     `Enter a yearly rate between 0 and ${maxApr}%.`,
   interestExceedsPayment: 'The interest can’t be more than the payment.',
-  duplicateAccount: (name: string) =>
-    `You already have an account called “${name}”.`,
+  duplicateAccount: (name: string, isActive: boolean) =>
+    isActive
+      ? `You already have an account called “${name}”.`
+      : `An archived account is called “${name}”. Restore it, or choose another name.`,
   duplicateCategory: (name: string) =>
     `You already have a category called “${name}”.`,
   partTooLarge: (limit: string) => `Only ${limit} is left to name.`,
