@@ -4,9 +4,8 @@ import {addDays} from '@domain/calendar/day';
 import {getAccount, type Account} from '@domain/ledger/account';
 import type {BalanceEntry, Entry, FlowEntry} from '@domain/ledger/entry';
 import {createBalanceSchema, type BalanceFormValues} from './balanceForm';
-import {hiddenAmountField} from './fields';
+import {createOptionalAmountField, hiddenAmountField} from './fields';
 import type {FormSchemaFactory} from './formSchema';
-import {createOptionalAmountField} from './optionalAmountField';
 
 export const INCOME_KINDS = ['income', 'gain', 'none'] as const;
 

@@ -2,8 +2,8 @@ import {z} from 'zod';
 import type {Day} from '@domain/calendar/day';
 import {getAccount, negateIfDebt, type Account} from '@domain/ledger/account';
 import type {Entry} from '@domain/ledger/entry';
+import {createOptionalAmountField} from './fields';
 import type {FormSchemaFactory} from './formSchema';
-import {createOptionalAmountField} from './optionalAmountField';
 
 interface CheckInRowValues {
   accountId: string;

@@ -45,6 +45,17 @@ export const createAmountField = (
 /** Stands in for an amount field that the form hides. */
 export const hiddenAmountField = z.string().transform(() => null);
 
+/** Parses `text` as `createAmountField` does, except that blank text gives null. */
+export const createOptionalAmountField = (
+  text: string,
+  currency: string,
+  context: FormContext,
+  range: AmountRange = 'nonNegative',
+) =>
+  text.trim() === ''
+    ? hiddenAmountField
+    : createAmountField(currency, context, range);
+
 export const createDateField = ({today}: Pick<FormContext, 'today'>) =>
   z
     .string()

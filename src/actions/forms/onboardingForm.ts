@@ -7,11 +7,11 @@ import {createAccountFields, type AccountFormValues} from './accountForm';
 import {
   createAmountField,
   createDateField,
+  createOptionalAmountField,
   currencyField,
   hiddenAmountField,
 } from './fields';
 import type {FormSchemaFactory} from './formSchema';
-import {createOptionalAmountField} from './optionalAmountField';
 
 export interface OnboardingFormValues extends Omit<
   AccountFormValues,
