@@ -166,7 +166,7 @@ test('an income moves from its source to the account', async () => {
   });
 
   expect(await describeSides(incomeId)).toEqual([
-    'Studio −€500.00',
+    'Studio −\u2060€500.00',
     'Bank €500.00',
   ]);
 });
@@ -180,7 +180,7 @@ test('a payment splits into principal and interest', async () => {
   });
 
   expect(await describeSides(paymentId)).toEqual([
-    'Bank −€250.00',
+    'Bank −\u2060€250.00',
     'Loan €220.00',
     'Interest €30.00',
   ]);
@@ -210,7 +210,7 @@ test('a payment across currencies gives its interest in the currency of the loan
   });
 
   expect(await describeSides(paymentId)).toEqual([
-    'Bank −€230.00',
+    'Bank −\u2060€230.00',
     'Loan $220.00',
     'Interest $30.00',
   ]);

@@ -69,7 +69,7 @@ test.each([
   ['a percent sign as text', '%', [DISCOUNTED_EXPENSE]],
   ['an underscore as text', '_', [DISCOUNTED_EXPENSE]],
   ['an apostrophe as text', "joe's", [DISCOUNTED_EXPENSE]],
-  ['an amount as it is shown', '−€23.48', [EXPENSE]],
+  ['an amount as it is shown', '−\u2060€23.48', [EXPENSE]],
   ['an amount with a decimal comma', '23,48', [EXPENSE]],
   ['an amount without its decimals', '23', [EXPENSE]],
   ['nothing for a neighbouring amount', '23.49', []],

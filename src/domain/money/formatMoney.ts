@@ -9,6 +9,9 @@ const CODES_WITH_SYMBOL = new Set(
   ),
 );
 
+/** Unicode allows a line break between a minus sign and a currency symbol. */
+const WORD_JOINER = '\u2060';
+
 const getGroupMark = (decimalMark: DecimalMark) =>
   decimalMark === '.' ? ',' : '.';
 
@@ -62,6 +65,7 @@ export const formatMoney = (
   const roundedAmount = roundAmount(amount);
   return (
     getSign(roundedAmount, isSigned) +
+    (roundedAmount < 0 ? WORD_JOINER : '') +
     getCurrencyPrefix(currency) +
     formatScaledInteger(roundedAmount, decimals, decimalMark)
   );

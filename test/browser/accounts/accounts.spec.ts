@@ -14,7 +14,7 @@ test('a new card’s amount is what is owed', async ({app, page}) => {
   await app.tapButton('Save account');
 
   await expect(page.getByRole('radio', {name: 'Card'})).toContainText(
-    '−€200.00',
+    '−\u2060€200.00',
   );
 });
 

@@ -17,7 +17,7 @@ test('an update shows the difference and the runway before saving', async ({
   await app.fillField(BALANCE_LABEL, '2400');
 
   await expect(page.getByTestId('book-balance')).toContainText('€2,700.00');
-  await expect(page.getByTestId('difference')).toContainText('−€300.00');
+  await expect(page.getByTestId('difference')).toContainText('−\u2060€300.00');
   await expect(app.getText('54 → 40 days')).toBeVisible();
 });
 
@@ -68,7 +68,7 @@ test('a correction is compared with the books before the original', async ({
 }) => {
   await app.openSample('one-month');
   await app.openTab('Accounts');
-  await page.getByRole('button', {name: '−€1,500.00'}).click();
+  await page.getByRole('button', {name: '−\u2060€1,500.00'}).click();
   await app.tapButton(/^Correct/);
   await expect(page.getByTestId('book-balance')).toContainText('€4,200.00');
   await app.fillField(PAST_BALANCE_LABEL, '2400');

@@ -39,7 +39,7 @@ test('acceptance 6: a correction shows the original, its reversal and the new li
 
   await expect(getLines(app)).toHaveText([
     /Correction.*\+€450\.00.*€3,450\.00/,
-    /Reversal.*−€500\.00.*€3,000\.00/,
+    /Reversal.*−\u2060€500\.00.*€3,000\.00/,
     /Replaced.*\+€500\.00.*€3,500\.00/,
     /Starting balance.*€3,000\.00/,
   ]);
@@ -64,7 +64,9 @@ test('a search keeps the running balance', async ({app, page}) => {
 
   await page.getByRole('searchbox').fill('carapic');
 
-  await expect(getLines(app)).toHaveText([/Čarapić.*−€23\.48.*€3,631\.52/]);
+  await expect(getLines(app)).toHaveText([
+    /Čarapić.*−\u2060€23\.48.*€3,631\.52/,
+  ]);
 });
 
 test('filters combine, and can be cleared when nothing matches', async ({

@@ -11,7 +11,7 @@ test('Spending lists shares, refunds and the unexplained part', async ({
   await expect(app.getButton(/^Housing 20% €400\.00/)).toBeVisible();
   await expect(app.getButton(/^No category 5% €100\.00/)).toBeVisible();
   await expect(
-    app.getButton(/^Shopping More refunded.* −€80\.00/),
+    app.getButton(/^Shopping More refunded.* −\u2060€80\.00/),
   ).toBeVisible();
   await expect(app.getButton(/^Unexplained 75%.* €1,500\.00/)).toBeVisible();
 });
