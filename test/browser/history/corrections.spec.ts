@@ -19,7 +19,7 @@ test('a corrected update keeps its named parts', async ({app, page}) => {
   await app.tapButton('Save correction');
 
   await expect(page.getByTestId('total-card')).toHaveText(
-    /Correction.*−€831\.52/,
+    /Correction.*−\u2060€831\.52/,
   );
   await expect(app.getButton(/^Housing/)).toContainText('€600.00');
 });
