@@ -1,10 +1,14 @@
 import {createRoot} from 'react-dom/client';
+import {enableScreens} from 'react-native-screens';
 import {App} from '../../App';
 import {loadSample} from './loadSample';
 import {PhoneFrame} from './panel/PhoneFrame';
 import {previewServices} from './previewServices';
 
 const MIN_FRAMED_WIDTH = 760;
+
+// Detaches inactive tabs and menu screens, which is the default only on a phone.
+enableScreens();
 
 const startPage = async () => {
   const root = createRoot(document.getElementById('root')!);
