@@ -5,6 +5,7 @@ import {HISTORY_SAMPLES} from './historySamples';
 import {HABIT_SAMPLES} from './habitSamples';
 import {INSIGHTS_SAMPLES} from './insightsSamples';
 import {LIFE_SAMPLE} from './life/lifeSample';
+import {LONG_TEXT_SAMPLE} from './longTextSample';
 import {RECEIPT_SAMPLES} from './receiptSamples';
 import {PRICE_SAMPLES} from './priceSamples';
 import {RUNWAY_SAMPLES} from './runwaySamples';
@@ -22,4 +23,5 @@ export const SAMPLES: Sample[] = [
   ...HABIT_SAMPLES,
   ...INSIGHTS_SAMPLES,
   ...PRICE_SAMPLES,
+  LONG_TEXT_SAMPLE,
 ];
