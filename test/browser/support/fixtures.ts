@@ -6,6 +6,7 @@ const LIBRARY_MESSAGES = [
   /BackHandler/,
   /element\.ref/,
   /useNativeDriver/,
+  /Reduced motion setting is enabled/,
 
   /OPFS/,
   // The backend's replies for a receipt that it cannot resolve.

@@ -1,0 +1,19 @@
+import {EMPTY_TOURS} from './emptyTours';
+import {HABIT_TOUR, SETTINGS_TOUR} from './menuTours';
+import {ARCHIVE_TOUR, MONEY_TOURS} from './moneyTours';
+import {RECEIPT_TOURS, SCAN_TOURS} from './receiptTours';
+
+/**
+ * A tour starts on a main tab, and maps each screen's name to the actions that
+ * reach it from the screen before. The tours of a group share one loaded sample.
+ */
+export const TOUR_GROUPS = {
+  empty: {sampleId: 'empty', tours: [...EMPTY_TOURS, HABIT_TOUR]},
+  money: {sampleId: 'life', tours: [...MONEY_TOURS, ARCHIVE_TOUR]},
+  receipts: {
+    sampleId: 'life',
+    tours: [...RECEIPT_TOURS, HABIT_TOUR, SETTINGS_TOUR],
+  },
+  scanning: {sampleId: 'with-cash', tours: SCAN_TOURS},
+  longText: {sampleId: 'long-text', tours: [...MONEY_TOURS, ...RECEIPT_TOURS]},
+};
