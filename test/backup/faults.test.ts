@@ -1,4 +1,4 @@
-import {createBackup} from '@actions/backup/createBackup';
+import {createBackup, shareBackup} from '@actions/backup/createBackup';
 import {eraseEverything} from '@actions/backup/eraseEverything';
 import {exportLedgerCsv} from '@actions/export/exportLedgerCsv';
 import {
@@ -64,5 +64,14 @@ test.each([
     expect(
       await runtime.services.files.listFiles('cache/exports'),
     ).toHaveLength(error ? 0 : 1);
+  }
+});
+
+test('a shared backup is never reported as failed', async () => {
+  const sharing = {shareFiles: async () => true};
+  const runAction = runtime => shareBackup(runtime, sharing, 'cache/backup');
+  const runs = runWithEachFault(createTestRuntime, runAction, isSingleFault);
+  for await (const {error} of runs) {
+    expect(error).toBeUndefined();
   }
 });

@@ -74,8 +74,7 @@ export const editBackup = (text, edit) => {
   return [...lines, encodeLine({type: 'end', checksum}), ''].join('\n');
 };
 
-/** Reads the schema, rows, permanent files, settings and path from storage. */
-export const readStoredState = async ({database, services}) => {
+export const readDatabase = async database => {
   const schema = await database.query(
     'SELECT type, name, sql FROM sqlite_master ORDER BY name',
   );
@@ -83,6 +82,11 @@ export const readStoredState = async ({database, services}) => {
   for (const {name} of schema.filter(({type}) => type === 'table')) {
     rows[name] = await database.query(`SELECT * FROM ${name} NOT INDEXED`);
   }
+  return {schema, rows};
+};
+
+/** Reads the schema, rows, permanent files, settings and path from storage. */
+export const readStoredState = async ({database, services}) => {
   const files = {};
   for (const directory of ['receipts', 'staged/receipts']) {
     for (const path of await services.files.listFiles(directory)) {
@@ -90,8 +94,7 @@ export const readStoredState = async ({database, services}) => {
     }
   }
   return {
-    schema,
-    rows,
+    ...(await readDatabase(database)),
     files,
     settings: {
       ...(await loadSettings(services.preferences, database)),

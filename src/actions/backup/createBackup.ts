@@ -124,7 +124,8 @@ export const shareBackup = async (
   const lastBackupAt = runtime.services.getNow();
   const isShared = await sharing.shareFiles([path], 'application/octet-stream');
   if (isShared) {
-    await updateSettings(runtime, {lastBackupAt});
+    // The backup has left the phone, so failing to note its time is no failure.
+    await Promise.allSettled([updateSettings(runtime, {lastBackupAt})]);
     await recordActivity(runtime, 'backupCreated');
   }
   return isShared;

@@ -2,6 +2,7 @@ import {use, useEffect, useEffectEvent, useRef} from 'react';
 import {claimCopiedLink} from '@actions/copiedLink';
 import {strings} from '@constants/languages';
 import {ToastContext} from '@context/ToastContext';
+import {useAction} from '@hooks/useAction';
 import {useRuntime} from '@hooks/useRuntime';
 
 const text = strings.navigation.copiedLink;
@@ -11,6 +12,7 @@ export const useCopiedLinkOffer = (
   onAccept: (linkText: string) => void,
 ): void => {
   const runtime = useRuntime();
+  const {runAction} = useAction();
   const showToast = use(ToastContext);
   const {clipboard, events} = runtime.services;
   const hadLinkRef = useRef(false);
@@ -27,7 +29,8 @@ export const useCopiedLinkOffer = (
         detail: text.unreadDetail,
         action: {
           label: text.paste,
-          onPress: async () => onAccept(await clipboard.readText()),
+          onPress: () =>
+            runAction(async () => onAccept(await clipboard.readText())),
         },
       });
     }

@@ -8,6 +8,7 @@ import {SectionTitle} from '@components/molecules/SectionTitle';
 import {SwitchRow} from '@components/molecules/SwitchRow';
 import {strings} from '@constants/languages';
 import {CADENCES} from '@domain/settings/settings';
+import {useAction} from '@hooks/useAction';
 import {useChangeCadence} from '@hooks/useChangeCadence';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import {useRuntime} from '@hooks/useRuntime';
@@ -20,6 +21,7 @@ const STALE_DAY_COUNTS = [7, 14, 30, 45, 60, 90];
 
 export const HabitSection = () => {
   const {services} = useRuntime();
+  const {runAction} = useAction();
   const {settings, saveSettings} = useSettings();
   const changeCadence = useChangeCadence();
   // A return from the system's settings increments the revision, which reruns this.
@@ -64,7 +66,7 @@ export const HabitSection = () => {
           message={text.notificationsDenied}
           action={{
             label: text.openSystemSettings,
-            onPress: () => services.openSystemSettings(),
+            onPress: () => runAction(services.openSystemSettings),
           }}
         />
       )}
