@@ -1,4 +1,5 @@
 import {runForegroundWork, runNetworkWork} from '@actions/foregroundWork';
+import {attachPhoto, setWarranty} from '@actions/receipts/editReceipt';
 import {lookUpReceipt} from '@actions/receipts/lookUpReceipt';
 import {queryReceipt} from '@db/queries/receipts';
 import {
@@ -6,6 +7,7 @@ import {
   listReceipts,
   listStoredFiles,
   PDF,
+  PHOTO,
   restartApp,
   scanAndSave,
 } from '../support/receiptFixtures';
@@ -110,4 +112,18 @@ test('a pending PDF joins the receipt that it duplicates', async () => {
   expect(await listStoredFiles(runtime)).toEqual([
     (await readReceipt()).pdfPath,
   ]);
+});
+
+test('a pending PDF passes its photo and warranty on to its duplicate', async () => {
+  const pdfReceiptId = await scanAndSave(runtime, PDF);
+  await attachPhoto(runtime, pdfReceiptId, PHOTO.uri);
+  await setWarranty(runtime, pdfReceiptId, '2029-03-31');
+  runtime.resolver.failure = null;
+
+  await restartApp(runtime);
+
+  expect(await readReceipt()).toMatchObject({
+    imagePath: expect.any(String),
+    warrantyUntil: '2029-03-31',
+  });
 });

@@ -7,7 +7,7 @@ import {
   isPlausibleReply,
   isTemporaryFailure,
 } from '@domain/receipts/lookup';
-import type {LookupFailure} from '@domain/receipts/receipt';
+import type {LookupFailure, Receipt} from '@domain/receipts/receipt';
 import type {ResolvedReceipt} from '@domain/receipts/resolvedReceipt';
 import {recordActivity} from '../recordActivity';
 import type {Runtime} from '../runtime';
@@ -48,25 +48,34 @@ const storeFailure = async (
   return null;
 };
 
+const buildDuplicateMerge = (
+  {id, pdfPath, imagePath, warrantyUntil}: Receipt,
+  existingId: string,
+) => [
+  buildDelete('receipts', id),
+  {
+    sql: `UPDATE receipts SET pdfPath = ?, imagePath = COALESCE(imagePath, ?),
+      warrantyUntil = COALESCE(warrantyUntil, ?) WHERE id = ?`,
+    params: [pdfPath, imagePath, warrantyUntil, existingId],
+  },
+];
+
 const storePdfLink = (
   {runtime, receiptId, isDifferentPurchase}: Lookup,
   link: ReceiptLink,
 ) =>
-  writeReceipt(runtime, receiptId, async ({status, pdfPath}) => {
+  writeReceipt(runtime, receiptId, async receipt => {
     // The user typed its details while it was being read.
-    if (status === 'saved') {
+    if (receipt.status === 'saved') {
       return [];
     }
     const {database} = runtime;
     // A PDF that was already kept cannot be refused, so it joins its duplicate.
-    const isKept = status !== 'draft';
+    const isKept = receipt.status !== 'draft';
     const existingId =
       isKept && (await queryReceiptIdByFiscalId(database, link));
     if (existingId) {
-      return [
-        buildDelete('receipts', receiptId),
-        buildUpdate('receipts', existingId, {pdfPath}),
-      ];
+      return buildDuplicateMerge(receipt, existingId);
     }
     const columns = await prepareLinkColumns(database, receiptId, link, {
       isDifferentPurchase: isKept || isDifferentPurchase,
