@@ -7,6 +7,7 @@ import {
 } from '@domain/settings/settings';
 import type {Database} from '@interfaces/database';
 import type {Preferences} from '@interfaces/preferences';
+import {resolveStagedData} from './backup/stagedData';
 import {refreshStore} from './commitWrite';
 import {recordActivity} from './recordActivity';
 import type {Runtime} from './runtime';
@@ -29,10 +30,10 @@ export const loadSettings = async (
   );
 };
 
-const writeSettings = async (
-  {services, store}: Runtime,
-  changes: Partial<Settings>,
-) => {
+const writeSettings = async (runtime: Runtime, changes: Partial<Settings>) => {
+  const {services, store} = runtime;
+  // An unfinished restore or erase would overwrite `changes` at the next start.
+  await resolveStagedData(runtime);
   const settings = {...store.getState().settings, ...changes};
   await writeStoredJson(services.preferences, SETTINGS_KEY, settings);
   return settings;

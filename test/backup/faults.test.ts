@@ -1,6 +1,7 @@
 import {createBackup, shareBackup} from '@actions/backup/createBackup';
 import {eraseEverything} from '@actions/backup/eraseEverything';
 import {exportLedgerCsv} from '@actions/export/exportLedgerCsv';
+import {updateSettings} from '@actions/settings';
 import {
   FAULT_MODES,
   isSingleFault,
@@ -44,6 +45,15 @@ describe.each(FAULT_MODES)('when %s', (_, isFaulty) => {
       runtime => restoreContent(runtime, text),
       await readStoredState(source),
     );
+  });
+
+  test('a setting changed after an erase survives the next start', async () => {
+    const runs = runWithEachFault(createTestRuntime, eraseEverything, isFaulty);
+    for await (const {runtime} of runs) {
+      await updateSettings(runtime, {homeCurrency: 'ALL'});
+      const {store} = await restartApp(runtime);
+      expect(store.getState().settings.homeCurrency).toBe('ALL');
+    }
   });
 
   test('an erase is all or nothing, and its error says which', async () => {
