@@ -5,6 +5,7 @@ import {runForegroundWork} from '@actions/foregroundWork';
 import {addEntries} from '@actions/ledger';
 import {removeNamedPart} from '@actions/namedParts';
 import {setManualRate, storeRates} from '@actions/rates';
+import {deleteOrphanFiles} from '@actions/receipts/files';
 import {updateSettings} from '@actions/settings';
 import {MS_PER_DAY} from '@domain/calendar/day';
 import {acceptsFlows} from '@domain/ledger/flowAccounts';
@@ -120,6 +121,7 @@ const COMMANDS = {
     return runForegroundWork(runtime);
   },
   backUpAndRestore: async runtime => {
+    await deleteOrphanFiles(runtime);
     const previousState = await readStoredState(runtime);
     await restoreContent(runtime, await createBackupText(runtime));
     expect(await readStoredState(runtime)).toEqual(previousState);

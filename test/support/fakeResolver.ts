@@ -53,6 +53,7 @@ export const createFakeResolver = () => {
       resolver.failure === 'timeout'
         ? {status: 'unavailable'}
         : resolver.pdfResult,
+    extractPhotoLink: () => resolver.extractPdfLink(),
   };
   return resolver;
 };

@@ -19,6 +19,7 @@ import {
   setWarranty,
 } from '@actions/receipts/editReceipt';
 import {logReceiptTotal} from '@actions/receipts/logReceiptTotal';
+import {readPhotoCode} from '@actions/receipts/readPhotoCode';
 import {createRowCommand, selectItem} from './commandTargets';
 import {
   createQrInput,
@@ -93,6 +94,10 @@ export const RECEIPT_COMMANDS = {
   ),
   attachPhoto: createRowCommand(KEPT_RECEIPTS, (runtime, {id}) =>
     attachPhoto(runtime, id, PHOTO.uri),
+  ),
+  readPhotoCode: createRowCommand(
+    'receipts WHERE imagePath IS NOT NULL AND total IS NULL',
+    (runtime, {id, imagePath}) => readPhotoCode(runtime, id, imagePath),
   ),
   toggleWarranty: createRowCommand(KEPT_RECEIPTS, (runtime, receipt) =>
     setWarranty(

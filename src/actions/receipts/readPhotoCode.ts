@@ -52,5 +52,6 @@ export const readPhotoCode = async (
   if (previous?.status === 'draft') {
     await recordActivity(runtime, 'receiptSaved');
   }
-  await lookUpReceipt(runtime, receiptId);
+  // The receipt is saved as pending, so a failed lookup is retried later.
+  await Promise.allSettled([lookUpReceipt(runtime, receiptId)]);
 };
