@@ -94,6 +94,7 @@ const useStyles = createStylesHook(colors => {
       gap: SPACING.md,
       overflow: 'hidden',
       marginHorizontal: SPACING.lg,
+      marginBottom: SPACING.md,
       marginVertical: SPACING.xs,
       padding: SPACING.lg,
       borderRadius: RADIUS.card,
