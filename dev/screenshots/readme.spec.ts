@@ -1,10 +1,13 @@
-import {openTab, tapRole, tapTestId} from '../../test/browser/screens/actions';
+import {DARK_COLORS, LIGHT_COLORS} from '@constants/colors/colors';
+import {
+  openTab,
+  tapRole,
+  tapTestId,
+  waitForRates,
+} from '../../test/browser/screens/actions';
 import {visitScreens} from '../../test/browser/screens/visitScreens';
 import {waitUntilIdle} from '../../test/browser/screens/waitUntilIdle';
 import {test} from '../../test/browser/support/fixtures';
-
-const waitForRates = ({page}) =>
-  page.getByText('rates from').waitFor({state: 'detached'});
 
 const TOURS = [
   {home: [waitForRates], spending: [openTab('Insights', 'Spending')]},
@@ -13,11 +16,11 @@ const TOURS = [
 ];
 
 const STYLE = `
-  body {display: flex; gap: 28px; width: max-content; margin: 0; padding: 28px; background: #e4e4ee}
-  img {width: 390px; border-radius: 32px}
+  body {display: flex; gap: 30px; width: max-content; margin: 0; padding: 30px; background: #e4e4ee}
+  img {width: 390px; padding-top: 20px; border-radius: 32px}
 `;
 
-test.use({deviceScaleFactor: 1.5, viewport: {width: 390, height: 820}});
+test.use({deviceScaleFactor: 1.3, viewport: {width: 390, height: 860}});
 
 test('capture the README picture', async ({app, page, context}) => {
   const images = [];
@@ -25,13 +28,13 @@ test('capture the README picture', async ({app, page, context}) => {
     {app, page},
     {sampleId: 'life', tours: TOURS},
     async screenName => {
-      await page.emulateMedia({
-        colorScheme: screenName === 'trend' ? 'dark' : 'light',
-      });
+      const isDark = screenName === 'trend';
+      const {background} = isDark ? DARK_COLORS : LIGHT_COLORS;
+      await page.emulateMedia({colorScheme: isDark ? 'dark' : 'light'});
       await waitUntilIdle(page);
       const png = await page.screenshot();
       images.push(
-        `<img src="data:image/png;base64,${png.toString('base64')}">`,
+        `<img style="background: ${background}" src="data:image/png;base64,${png.toString('base64')}">`,
       );
     },
   );

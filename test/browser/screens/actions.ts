@@ -42,6 +42,12 @@ export const waitForText =
   ({app}) =>
     app.getText(text).first().waitFor();
 
+/** Waits on Home for the rates that the app fetches when it opens. */
+export const waitForRates = async ({page}) => {
+  await page.getByRole('radio', {name: 'BTC', disabled: false}).waitFor();
+  await page.getByText('rates from').waitFor({state: 'detached'});
+};
+
 export const goBack = tapButton('Back');
 
 const tapSheetButton =

@@ -10,6 +10,8 @@ const listTexts = page =>
       [...document.querySelectorAll(selector)].map(element => ({
         text: element.textContent,
         label: element.ariaLabel ?? '',
+        isInChart: element instanceof SVGElement,
+        isInToast: element.closest('[role="status"]') !== null,
         isRate: element.dataset.testid === 'rate',
         rowText: (element.closest('button') ?? element.parentElement)
           .textContent,
@@ -30,6 +32,8 @@ const listTexts = page =>
 const CONVERSION_EXCEPTIONS = {
   isInputHint: ({text}) => text.startsWith('Reads as '),
   isInputPrompt: ({text}) => text.startsWith('How much was '),
+  // A toast is worded once, in the lens that was active at the save.
+  isToast: ({isInToast}) => isInToast,
   isShelfPriceInBrackets: ({text}) =>
     /^[^€$]*₿[\d.]+ per \w+ \([^)]+\)[^€$]*$/.test(text),
   isShelfPriceBeneath: ({text, rowText}) =>
@@ -40,6 +44,7 @@ const CONVERSION_EXCEPTIONS = {
 const WORTH_EXCEPTIONS = {
   isPerDayOrUnit: ({isRate}) => isRate,
   isRunningBalance: ({label}) => label.startsWith('Balance after'),
+  isAxisLabel: ({isInChart}) => isInChart,
   isZero: ({text}) => !/[1-9]/.test(text),
 };
 

@@ -4,6 +4,7 @@ import {
   openMenuItem,
   openQuickAction,
   openTab,
+  setConditions,
   tapButton,
   tapRole,
   tapTestId,
@@ -45,3 +46,11 @@ export const EMPTY_TOURS = [
     'price-in-days': [openMenuItem('Price in days')],
   },
 ];
+
+export const FAILURE_TOUR = {
+  'open-failure': [
+    setConditions({isDatabaseCorrupt: true}),
+    ({page}) => page.reload(),
+    waitForText('Try again'),
+  ],
+};

@@ -1,4 +1,4 @@
-import {EMPTY_TOURS} from './emptyTours';
+import {EMPTY_TOURS, FAILURE_TOUR} from './emptyTours';
 import {HABIT_TOUR, SETTINGS_TOUR} from './menuTours';
 import {ARCHIVE_TOUR, MONEY_TOURS} from './moneyTours';
 import {RECEIPT_TOURS, SCAN_TOURS} from './receiptTours';
@@ -8,7 +8,7 @@ import {RECEIPT_TOURS, SCAN_TOURS} from './receiptTours';
  * reach it from the screen before. The tours of a group share one loaded sample.
  */
 export const TOUR_GROUPS = {
-  empty: {sampleId: 'empty', tours: [...EMPTY_TOURS, HABIT_TOUR]},
+  empty: {sampleId: 'empty', tours: [...EMPTY_TOURS, HABIT_TOUR, FAILURE_TOUR]},
   money: {sampleId: 'life', tours: [...MONEY_TOURS, ARCHIVE_TOUR]},
   receipts: {
     sampleId: 'life',

@@ -8,11 +8,13 @@ import {
   tapRole,
   tapTestId,
   openMenuItem,
+  waitForRates,
+  waitForText,
 } from '../actions';
 
 export const MONEY_TOURS = [
   {
-    home: [],
+    home: [waitForRates],
     'runway-detail': [tapTestId('runway-headline')],
     'add-sheet': [goBack, tapButton('Add')],
     menu: [closeSheet, tapButton('Open menu')],
@@ -60,6 +62,7 @@ export const MONEY_TOURS = [
   {
     history: [openTab('Accounts', 'History')],
     'history-filter-sheet': [tapButton(/^Kind: /)],
+    'month-filter-sheet': [closeSheet, tapButton(/^Month: /)],
     'update-detail': [closeSheet, tapButton(/^Unexplained.*Balance after/)],
     'reversal-sheet': [tapButton('Reverse')],
   },
@@ -88,7 +91,7 @@ export const ARCHIVE_TOUR = {
     tapButton('Details'),
     tapButton('Archive'),
   ],
-  toast: [tapButton('Archive account')],
-  'archived-sheet': [tapButton('Archived (1)')],
+  toast: [tapButton('Archive account'), waitForText('Dollars archived')],
+  'archived-sheet': [tapButton(/^Archived/)],
   'archived-account': [tapButton(/^Dollars/)],
 };

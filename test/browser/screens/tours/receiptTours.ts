@@ -8,12 +8,13 @@ import {
   tapButton,
   tapRole,
   tapTestId,
+  waitForRates,
   waitForText,
 } from '../actions';
 
 export const RECEIPT_TOURS = [
   {
-    receipts: [openTab('Receipts', 'Receipts')],
+    receipts: [waitForRates, openTab('Receipts', 'Receipts')],
     'receipt-detail': [tapButton(/^(Super Bor|Hipermarket)/)],
     'paid-from-sheet': [tapButton(/^Paid from: /)],
     'delete-receipt-sheet': [closeSheet, tapButton('Delete receipt')],
@@ -44,7 +45,7 @@ const openScanner = openQuickAction('Scan receipt');
 
 export const SCAN_TOURS = [
   {
-    scanner: [openScanner],
+    scanner: [waitForRates, openScanner],
     'paste-link': [tapButton('Paste a link')],
   },
   {
@@ -78,6 +79,12 @@ export const SCAN_TOURS = [
       openScanner,
       tapButton('Groceries at Super Bor'),
       waitForText('Try now'),
+    ],
+    'category-sheet': [tapButton(/^Category: /)],
+    'warranty-photo-sheet': [
+      closeSheet,
+      tapRole('switch', /^Warranty/),
+      tapButton('Save warranty'),
     ],
   },
   {
