@@ -8,6 +8,11 @@ test.beforeEach(async ({app}) => {
   await expect(app.getField('What arrived in Dollars')).toHaveValue('500.00');
 });
 
+test('both balances are shown before saving', async ({app}) => {
+  await expect(app.getText('Balance €2,700.00 → €2,240.00')).toBeVisible();
+  await expect(app.getText(/^Balance \$.* → \$/)).toBeVisible();
+});
+
 test('a save says how the runway changed', async ({app}) => {
   await app.tapButton('Save transfer');
 

@@ -10,7 +10,6 @@ import {
   getDefaultTransferAccountIds,
   type TransferAccountIds,
 } from '@domain/ledger/transferAccounts';
-import {formatAmountInput} from '@domain/money/formatMoney';
 import {useAppStore} from '@hooks/useAppStore';
 import {useChangePreview} from '@hooks/useChangePreview';
 import {useConvertedAmountText} from '@hooks/useConvertedAmountText';

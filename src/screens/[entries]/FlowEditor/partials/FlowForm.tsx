@@ -8,10 +8,8 @@ import {ReceiptField} from '@components/organisms/ReceiptField';
 import {RunwayPreview} from '@components/organisms/RunwayPreview';
 import {FormPage} from '@components/templates/FormPage';
 import {strings} from '@constants/languages';
-import {getPlannedBalance} from '@domain/ledger/planning/getPlannedBalance';
-import {useLens} from '@hooks/useLens';
 import {useSaveEntry} from '@hooks/useSaveEntry';
-import {describeBalance} from '@utils/describeBalance';
+import {useBalanceHint} from '../../useBalanceHint';
 import type {FlowSetup} from '../flowSetup';
 import {useFlowForm} from '../useFlowForm';
 import {ExpenseOptions} from './ExpenseOptions';
@@ -38,10 +36,7 @@ export const FlowForm = (setup: FlowSetup) => {
   const {control, setValue} = form;
   const text = flows.kinds[kind];
   const saveEntry = useSaveEntry(text.saved, original?.id);
-  const {formatAmount} = useLens();
-  const balanceAfter = plan
-    ? getPlannedBalance(account, plan)
-    : account.balance;
+  const balanceHint = useBalanceHint(account, plan);
   return (
     <FormPage
       title={original ? common.correctTitle : text.title}
@@ -72,7 +67,7 @@ export const FlowForm = (setup: FlowSetup) => {
         control={control}
         name="accountId"
         label={text.account}
-        hint={describeBalance(account, balanceAfter, formatAmount)}
+        hint={balanceHint}
         accounts={accounts}
       />
       <RunwayPreview runway={runway} />

@@ -1,5 +1,6 @@
 import {AmountField} from '@components/molecules/AmountField';
 import {DateField} from '@components/molecules/DateField';
+import {Notice} from '@components/molecules/Notice';
 import {TextField} from '@components/molecules/TextField';
 import {AccountField} from '@components/organisms/AccountField';
 import {InBalanceField} from '@components/organisms/InBalanceField';
@@ -8,6 +9,7 @@ import {FormPage} from '@components/templates/FormPage';
 import {strings} from '@constants/languages';
 import {isLoan} from '@domain/ledger/account';
 import {useSaveEntry} from '@hooks/useSaveEntry';
+import {useBalanceHint} from '../../useBalanceHint';
 import {useTransferForm, type TransferFormOptions} from '../useTransferForm';
 
 const {common, flows, transfer: text} = strings;
@@ -27,6 +29,8 @@ export const TransferForm = (options: TransferFormOptions) => {
     handleTargetSelect,
   } = useTransferForm(options);
   const saveEntry = useSaveEntry(text.saved, original?.id);
+  const sourceHint = useBalanceHint(source, preview.data?.plan);
+  const targetHint = useBalanceHint(target, preview.data?.plan);
   const {control} = form;
   return (
     <FormPage
@@ -47,7 +51,7 @@ export const TransferForm = (options: TransferFormOptions) => {
         control={control}
         name="accountId"
         label={text.from}
-        hint={source.loan ? text.borrowingHint : undefined}
+        hint={sourceHint}
         accounts={sourceAccounts}
         onSelect={handleSourceSelect}
       />
@@ -55,7 +59,7 @@ export const TransferForm = (options: TransferFormOptions) => {
         control={control}
         name="targetAccountId"
         label={text.to}
-        hint={sourceAccounts.some(isLoan) ? text.loanHint : undefined}
+        hint={targetHint}
         accounts={targetAccounts}
         onSelect={handleTargetSelect}
       />
@@ -83,6 +87,7 @@ export const TransferForm = (options: TransferFormOptions) => {
         original={original}
       />
       <RunwayPreview runway={preview.data?.runway} />
+      {sourceAccounts.some(isLoan) && <Notice message={text.loanHint} />}
     </FormPage>
   );
 };
