@@ -7,6 +7,7 @@ import {
   type DuplicateOptions,
 } from '@actions/receipts/refusals';
 import {strings} from '@constants/languages';
+import {combineRepeatedItems} from '@domain/receipts/combineRepeatedItems';
 import type {ResolvedReceipt} from '@domain/receipts/resolvedReceipt';
 import {useAction} from '@hooks/useAction';
 import {useAppNavigation} from '@hooks/useAppNavigation';
@@ -92,7 +93,9 @@ export const useReceiptPreview = ({
         return draft.resolved
           ? {
               message: text.saved,
-              detail: text.itemCount(draft.resolved.items.length),
+              detail: text.itemCount(
+                combineRepeatedItems(draft.resolved.items).length,
+              ),
             }
           : PENDING_FEEDBACK;
       }

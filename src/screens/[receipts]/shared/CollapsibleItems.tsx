@@ -1,8 +1,9 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import {useState, type ComponentProps} from 'react';
+import {useMemo, useState, type ComponentProps} from 'react';
 import {Button} from '@components/atoms/Button';
 import {ReceiptItemRows} from '@components/organisms/ReceiptItemRows';
 import {strings} from '@constants/languages';
+import {combineRepeatedItems} from '@domain/receipts/combineRepeatedItems';
 
 interface CollapsibleItemsProps extends ComponentProps<typeof ReceiptItemRows> {
   /** The rows shown until the user asks for all. The button counts as one. */
@@ -10,10 +11,14 @@ interface CollapsibleItemsProps extends ComponentProps<typeof ReceiptItemRows> {
 }
 
 export const CollapsibleItems = ({
-  items,
+  items: printedItems,
   maxRowCount,
   ...rowsProps
 }: CollapsibleItemsProps) => {
+  const items = useMemo(
+    () => combineRepeatedItems(printedItems),
+    [printedItems],
+  );
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = !isExpanded && items.length > maxRowCount;
   return (
