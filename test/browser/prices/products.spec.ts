@@ -53,6 +53,40 @@ test('one tap merges a likely match, and Undo separates it', async ({
   await expect(coffeeRows).toHaveCount(2);
 });
 
+test('the next likely match appears with Merge disabled', async ({
+  app,
+  page,
+}) => {
+  await app.openQuickAction('Scan receipt');
+  await app.tapButton('Groceries at Market Lipa');
+  await app.getText('BANANE').waitFor();
+  await app.tapButton('Back');
+  const badge = await app.getText(/to check$/).elementHandle();
+  await expect(app.getButton('Merge')).toBeEnabled();
+  const button = await app.getButton('Merge').elementHandle();
+
+  // The state is read in the page, so that a slow machine cannot miss it.
+  const isDisabled = await page.evaluate(
+    ([badgeElement, buttonElement]) =>
+      new Promise(resolve => {
+        const countText = badgeElement.textContent;
+        new MutationObserver(() => {
+          if (!document.body.textContent.includes(countText)) {
+            resolve(buttonElement.disabled);
+          }
+        }).observe(document.body, {
+          subtree: true,
+          childList: true,
+          characterData: true,
+        });
+        buttonElement.click();
+      }),
+    [badge, button],
+  );
+
+  expect(isDisabled).toBe(true);
+});
+
 test('a product merged by hand can be separated later', async ({app, page}) => {
   await openProduct(page, 'Kafa mljevena');
   await app.tapButton(/Same product as/);

@@ -11,7 +11,7 @@ export const shops = {
     '100 is the typical price across your shops in the past year. Lower is cheaper.',
   inCurrency: (title: string, currency: string) => `${title} · ${currency}`,
   itemCounts: (cheaperCount: number, dearerCount: number) =>
-    `${cheaperCount} cheaper · ${dearerCount} dearer`,
+    `${cheaperCount}\u00a0cheaper · ${dearerCount}\u00a0dearer`,
   comparing: 'Comparing prices…',
   noSharedProduct: 'Needs a product that you also bought elsewhere',
   mergeHint: 'Spelt differently? Merge in Products',
@@ -21,7 +21,7 @@ export const shops = {
   basketCoverage: (pricedCount: number, productCount: number) =>
     `${pricedCount} of ${formatCount(productCount, 'product')}` +
     (pricedCount < productCount
-      ? ` · ${productCount - pricedCount} missing`
+      ? ` · ${productCount - pricedCount}\u00a0missing`
       : ''),
   detailSubtitle: 'Against your other shops',
   filter: 'Products',

@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {AppText} from '@components/atoms/AppText';
@@ -17,6 +18,8 @@ import {UnitPrice} from '../../partials/UnitPrice';
 import {useProductActions} from '../../useProductActions';
 
 const text = strings.products.match;
+/** Keeps a double tap from answering the next pair before it was read. */
+const ANSWER_DELAY_MS = 600;
 
 const OfferRow = ({product, cheapestShop}: ProductOffer) => (
   <ListRow
@@ -34,10 +37,17 @@ const OfferRow = ({product, cheapestShop}: ProductOffer) => (
 export const MatchCard = () => {
   const match = useLiveQuery(queryLikelyMatch).data;
   const {mergeInto, dismissMatch} = useProductActions();
+  const [answerableId, setAnswerableId] = useState<number>();
+  const shownId = match?.matchId;
+  useEffect(() => {
+    const timer = setTimeout(() => setAnswerableId(shownId), ANSWER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [shownId]);
   if (!match) {
     return null;
   }
   const {source, target, matchId, matchCount} = match;
+  const isDelayed = answerableId !== undefined && answerableId !== matchId;
   return (
     <Panel testID="likely-match">
       <SplitRow>
@@ -57,12 +67,14 @@ export const MatchCard = () => {
           label={text.dismiss}
           variant="secondary"
           style={styles.button}
+          disabled={isDelayed}
           onPress={() => dismissMatch(matchId)}
         />
         <Button
           label={text.merge}
           variant="accent"
           style={styles.button}
+          disabled={isDelayed}
           onPress={() => mergeInto(source.product, target.product)}
         />
       </View>
