@@ -99,3 +99,21 @@ test('acceptance 12: auto-delete removes the photo and link, and keeps the price
   await expect(page.getByRole('heading', {name: 'BANANE'})).toBeVisible();
   await expect(app.getText(/€1\.50/).first()).toBeVisible();
 });
+
+test('a receipt past the auto-delete age offers no new photo', async ({
+  app,
+  page,
+}) => {
+  await app.openSample('old-receipt');
+  await app.openMenuItem('Settings');
+  await app.tapButton(/Auto-delete/i);
+  await page.getByRole('radio', {name: '12 months'}).click();
+  await app.tapButton('Switch on auto-delete');
+  await app.getText(/1 link deleted/).waitFor();
+  await page.reload();
+
+  await openReceipt(app);
+
+  await app.getText(/cleaned up on/).waitFor();
+  await expect(app.getButton(/Add a photo/)).toBeHidden();
+});

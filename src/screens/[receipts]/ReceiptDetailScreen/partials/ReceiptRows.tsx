@@ -9,6 +9,7 @@ import {RowGroup} from '@components/molecules/RowGroup';
 import {SwitchRow} from '@components/molecules/SwitchRow';
 import {strings} from '@constants/languages';
 import type {ReceiptDetail} from '@db/queries/receiptDetail';
+import {getOldestKeptDay} from '@domain/receipts/cleanup';
 import {useAction} from '@hooks/useAction';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
@@ -31,6 +32,13 @@ export const ReceiptRows = ({
   const {id: receiptId, officialUrl, pdfPath, warrantyUntil} = receipt;
   const warranty = useAppStore(state =>
     warrantyUntil === null ? null : describeWarranty(warrantyUntil, state),
+  );
+  // The next clean-up would delete a photo added to an expired receipt.
+  const isExpired = useAppStore(
+    ({today, settings: {receiptAutoDeleteMonths: monthCount}}) =>
+      monthCount !== null &&
+      warrantyUntil === null &&
+      receipt.date < getOldestKeptDay(today, monthCount),
   );
   const editWarranty = () => navigation.navigate('WarrantyEditor', {receiptId});
   const removeWarranty = () =>
@@ -80,7 +88,7 @@ export const ReceiptRows = ({
           onPress={editWarranty}
         />
       )}
-      {receipt.total !== null && receipt.imagePath === null && (
+      {receipt.total !== null && receipt.imagePath === null && !isExpired && (
         <ListRow
           icon={faCamera}
           tint="green"
