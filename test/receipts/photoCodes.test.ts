@@ -1,4 +1,5 @@
 import {createDraft, discardDraft} from '@actions/receipts/drafts';
+import {saveReceiptDetails} from '@actions/receipts/editReceipt';
 import {readPhotoCode} from '@actions/receipts/readPhotoCode';
 import {queryReceiptItems} from '@db/queries/receiptItems';
 import {queryReceipt} from '@db/queries/receipts';
@@ -78,6 +79,20 @@ test('a code does not replace details that the user saved first', async () => {
   await readCode(saved);
 
   expect(await getStoredReceipt(saved.id)).toEqual(saved);
+});
+
+test('typed details do not replace a code that was read first', async () => {
+  await readCode();
+  const expected = await getStoredReceipt();
+
+  await saveReceiptDetails(runtime, draft.id, {
+    shopName: 'Pijaca',
+    date: '2027-03-01',
+    total: 999,
+    currency: 'EUR',
+  });
+
+  expect(await getStoredReceipt()).toEqual(expected);
 });
 
 test('a code does not restore a discarded draft', async () => {

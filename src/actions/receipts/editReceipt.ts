@@ -22,6 +22,10 @@ export const saveReceiptDetails = async (
 ): Promise<void> => {
   const {database, services} = runtime;
   const previous = await writeReceipt(runtime, receiptId, async receipt => {
+    // Its code was read while the form was open, and its prices depend on that.
+    if (receipt.fiscalId !== null) {
+      return [];
+    }
     const {shop, statements} = await prepareShop(
       database,
       {country: receipt.country, name: shopName, taxId: null, city: null},
