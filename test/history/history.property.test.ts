@@ -36,11 +36,11 @@ const listExpectedBalances = async ({database, store}, filter) => {
   const dollarAccountId = store.getState().accounts[1].id;
   const findTransaction = id =>
     transactions.find(transaction => transaction.id === id);
-  const listKinds = ({id, kind, reversesId, correctsId}) => [
+  const listKinds = ({id, kind, reversesId, correctsId, adjustsId}) => [
     kind === 'adjustment' ? 'balance' : findTransaction(reversesId ?? id).kind,
     (reversesId ||
       correctsId ||
-      transactions.some(other => other.reversesId === id)) &&
+      transactions.some(other => other.reversesId === (adjustsId ?? id))) &&
       'correction',
   ];
   const isMatch = line => {

@@ -4,7 +4,8 @@ import type {SqlStatement} from '@interfaces/database';
 // The conditions refer to a row of `lines` as `line`, and its transaction as `entry`.
 
 const IS_CORRECTION_SQL = `entry.reversesId IS NOT NULL OR entry.correctsId IS NOT NULL
-  OR entry.id IN (SELECT reversesId FROM transactions WHERE reversesId IS NOT NULL)`;
+  OR COALESCE(entry.adjustsId, entry.id)
+    IN (SELECT reversesId FROM transactions WHERE reversesId IS NOT NULL)`;
 
 const HAS_KIND_SQL = `? = CASE entry.kind
   WHEN 'adjustment' THEN 'balance'
