@@ -12,12 +12,11 @@ export interface LineRowProps {
   line: HistoryLine;
   showsAccount: boolean;
   onPress(): void;
-  onPressIn?(): void;
 }
 
 const text = strings.history;
 
-export const LineRow = ({line, showsAccount, ...pressProps}: LineRowProps) => {
+export const LineRow = ({line, showsAccount, onPress}: LineRowProps) => {
   const context = useLineContext();
   const {icon, tint, title, caption} = describeLine(line, context);
   // These lines stand for no real movement of money.
@@ -44,7 +43,7 @@ export const LineRow = ({line, showsAccount, ...pressProps}: LineRowProps) => {
       title={title}
       badge={statusText && <Badge label={statusText} />}
       subtitle={subtitle}
-      {...pressProps}
+      onPress={onPress}
       trailing={
         <>
           <Amount

@@ -43,6 +43,11 @@ export const SwipeableLineRow = memo(
       navigation.navigate('TransactionDetail', {
         transactionId: line.transactionId,
       });
+    // `onPressIn` can be delayed until after a fast swipe has started.
+    const startTouch = () => {
+      hasSwipedRef.current = false;
+      return false;
+    };
     const startSwipe = () => {
       if (openRowRef.current !== rowRef.current) {
         openRowRef.current?.close();
@@ -83,13 +88,12 @@ export const SwipeableLineRow = memo(
             )}
           </View>
         )}>
-        <LineRow
-          {...rowProps}
-          onPressIn={() => {
-            hasSwipedRef.current = false;
-          }}
-          onPress={() => !hasSwipedRef.current && openDetail()}
-        />
+        <View onStartShouldSetResponderCapture={startTouch}>
+          <LineRow
+            {...rowProps}
+            onPress={() => !hasSwipedRef.current && openDetail()}
+          />
+        </View>
       </ReanimatedSwipeable>
     );
   },
