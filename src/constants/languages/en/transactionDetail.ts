@@ -33,6 +33,7 @@ export const transactionDetail = {
   worldNames: {
     transfer: 'fees and differences',
     interest: 'Interest',
+    unnamed: 'someone else',
     opening: 'before you started',
     loanUpdate: 'the lender’s changes',
   },

@@ -43,7 +43,12 @@ const describeWorld = (
         : {...UNEXPLAINED_ICON, title: strings.naming.unexplained};
     default: {
       const {icon, tint, title} = describeLine(line, context);
-      return {icon, tint, title: line.source || title};
+      const categoryName = line.categoryId && title;
+      return {
+        icon,
+        tint,
+        title: line.source || categoryName || worldNames.unnamed,
+      };
     }
   }
 };
