@@ -31,7 +31,6 @@ export const HeaderPill = ({
         variant="label"
         color={LABEL_COLORS[tone]}
         numberOfLines={1}
-        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
         isTabular
         style={styles.label}>

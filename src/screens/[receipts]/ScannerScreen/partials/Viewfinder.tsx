@@ -95,7 +95,7 @@ const useStyles = createStylesHook(colors => {
       overflow: 'hidden',
       marginHorizontal: SPACING.lg,
       marginBottom: SPACING.md,
-      marginVertical: SPACING.xs,
+      marginTop: SPACING.xs,
       padding: SPACING.lg,
       borderRadius: RADIUS.card,
       backgroundColor: colors.brand,
