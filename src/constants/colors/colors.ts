@@ -55,6 +55,7 @@ export const DARK_COLORS: Colors = {
   divider: '#262653',
   inputBorder: '#6F6F9E',
   shadow: 'transparent',
+  toast: '#3E3E75',
 
   text: '#F2F2FA',
   textMuted: '#A9A9C9',

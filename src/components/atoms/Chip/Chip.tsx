@@ -26,7 +26,12 @@ export const Chip = ({
   const color = isSelected ? 'onAccent' : 'text';
   return (
     <Touchable style={styles.target} {...touchableProps}>
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View
+        style={[
+          styles.chip,
+          hasOptions && styles.optionsChip,
+          isSelected && styles.selectedChip,
+        ]}>
         {icon && <Icon icon={icon} color={color} size={13} />}
         <AppText
           variant="label"
@@ -53,6 +58,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.chip,
   },
+  optionsChip: {gap: 5, paddingLeft: 12, paddingRight: 10},
   selectedChip: {backgroundColor: colors.accent},
   label: {flexShrink: 1},
 }));

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
+import {Footnote} from '@components/atoms/Footnote';
 import {Panel} from '@components/atoms/Panel';
 import {Amount} from '@components/molecules/Amount';
 import {ListRow} from '@components/molecules/ListRow';
@@ -105,9 +106,9 @@ export const BreakdownFigures = ({
         ))}
       </RowGroup>
       {hasConversions && rows.length > 0 && (
-        <AppText variant="caption" color="textMuted" isCentered>
+        <Footnote>
           {lens === 'days' ? text.datedRates : text.latestRates}
-        </AppText>
+        </Footnote>
       )}
     </>
   );
