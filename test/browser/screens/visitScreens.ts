@@ -7,7 +7,6 @@ const GROUP_TIMEOUT_MS = 600_000;
 const returnToTabs = async ({app, page}) => {
   if (await app.getSheet().isVisible()) {
     await closeSheet({app});
-    await waitUntilIdle(page);
   }
   while (await app.getButton('Back').isVisible()) {
     await app.tapButton('Back');

@@ -6,6 +6,7 @@ import {RECEIPT_TOURS, SCAN_TOURS} from './receiptTours';
 /**
  * A tour starts on a main tab, and maps each screen's name to the actions that
  * reach it from the screen before. The tours of a group share one loaded sample.
+ * A name that ends in `-sheet` also waits for its sheet to open.
  */
 export const TOUR_GROUPS = {
   empty: {sampleId: 'empty', tours: [...EMPTY_TOURS, HABIT_TOUR, FAILURE_TOUR]},

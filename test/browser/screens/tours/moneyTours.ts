@@ -70,7 +70,10 @@ export const MONEY_TOURS = [
     trend: [openTab('Insights', 'Trend')],
     spending: [tapRole('tab', 'Spending')],
     unexplained: [tapButton(/^Unexplained/)],
-    'name-part': [tapButton(/^(Cash|Joint)/)],
+    'name-part': [
+      tapButton(/^(Card|Joint)/),
+      fillField('How much of it?', '20'),
+    ],
   },
   {
     income: [openTab('Insights', 'Income')],

@@ -81,10 +81,11 @@ export const SCAN_TOURS = [
       waitForText('Try now'),
     ],
     'category-sheet': [tapButton(/^Category: /)],
-    'warranty-photo-sheet': [
+    'warranty-photo': [
       closeSheet,
       tapRole('switch', /^Warranty/),
       tapButton('Save warranty'),
+      waitForText('Add a photo too?'),
     ],
   },
   {
