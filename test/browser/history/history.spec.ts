@@ -17,13 +17,12 @@ const swipeLeft = async (page, row) => {
   await page.mouse.up();
 };
 
-const scrollUntilRendered = async (page, row) => {
-  await page.mouse.move(200, 500);
-  await expect(async () => {
-    await page.mouse.wheel(0, 900);
+// A synthetic wheel event suspends Chromium's idle callbacks, which render the rows.
+const scrollUntilRendered = (app, row) =>
+  expect(async () => {
+    await getLines(app).last().scrollIntoViewIfNeeded();
     expect(await row.count()).toBe(1);
   }).toPass({intervals: [250]});
-};
 
 test('acceptance 6: a correction shows the original, its reversal and the new line', async ({
   app,
@@ -50,7 +49,7 @@ test('a swipe reverses a line on a later page, and the list keeps its position',
   page,
 }) => {
   await openHistory(app, 'long-history');
-  await scrollUntilRendered(page, getLine(app, 'Snack 26'));
+  await scrollUntilRendered(app, getLine(app, 'Snack 26'));
 
   await swipeLeft(page, getLine(app, 'Snack 26'));
   await app.tapButton('Reverse');
