@@ -1,4 +1,4 @@
-import {readStoredJson, writeStoredJson} from '@db/storedJson';
+import {readStoredJsonAtStartup, writeStoredJson} from '@db/storedJson';
 import {
   completeStep,
   pathProgressSchema,
@@ -15,7 +15,9 @@ export const PATH_KEY = 'path';
 export const loadPathProgress = async (
   preferences: Preferences,
 ): Promise<PathProgress> =>
-  pathProgressSchema.parse(await readStoredJson(preferences, PATH_KEY));
+  pathProgressSchema.parse(
+    await readStoredJsonAtStartup(preferences, PATH_KEY),
+  );
 
 const updatePathProgress = (
   {pathMutex, services, store}: Runtime,

@@ -1,5 +1,5 @@
 import {queryValue} from '@db/sql';
-import {readStoredJson, writeStoredJson} from '@db/storedJson';
+import {readStoredJsonAtStartup, writeStoredJson} from '@db/storedJson';
 import {
   parseSettings,
   type Lens,
@@ -25,7 +25,7 @@ export const loadSettings = async (
     'SELECT currency AS value FROM accounts ORDER BY sortIndex LIMIT 1',
   );
   return parseSettings(
-    await readStoredJson(preferences, SETTINGS_KEY),
+    await readStoredJsonAtStartup(preferences, SETTINGS_KEY),
     firstCurrency ?? undefined,
   );
 };
