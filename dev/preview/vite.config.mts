@@ -46,13 +46,6 @@ export default defineConfig(({mode}) => ({
     tsconfigPaths: true,
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
   },
-  server: {
-    // Without cross-origin isolation, SQLite warns about a file system that it does not use.
-    headers: {
-      'Cross-Origin-Opener-Policy': 'same-origin',
-      'Cross-Origin-Embedder-Policy': 'require-corp',
-    },
-  },
   optimizeDeps: {
     exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: {

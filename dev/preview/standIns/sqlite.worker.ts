@@ -15,6 +15,9 @@ export interface WorkerReply {
 
 const FILE_NAME = '/daysworth.db';
 
+// At start-up, SQLite warns that a file system which is not used here is unavailable.
+Object.assign(globalThis, {sqlite3ApiConfig: {warn: console.debug}});
+
 // The file pool is exclusive, so the lock is held until this worker ends.
 const acquireFileLock = () =>
   new Promise<void>(resolve => {

@@ -8,7 +8,6 @@ const LIBRARY_MESSAGES = [
   /useNativeDriver/,
   /Reduced motion setting is enabled/,
 
-  /OPFS/,
   // The backend's replies for a receipt that it cannot resolve.
   /Failed to load resource.* (400|404|413|422|503) /,
 ];
