@@ -20,12 +20,13 @@ export const Chip = ({
   icon,
   isSelected,
   hasOptions,
+  style,
   ...touchableProps
 }: ChipProps) => {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'text';
   return (
-    <Touchable style={styles.target} {...touchableProps}>
+    <Touchable style={[styles.target, style]} {...touchableProps}>
       <View
         style={[
           styles.chip,
@@ -47,7 +48,7 @@ export const Chip = ({
 };
 
 const useStyles = createStylesHook(colors => ({
-  target: {flexShrink: 1, justifyContent: 'center', maxWidth: 240},
+  target: {justifyContent: 'center', maxWidth: 240},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

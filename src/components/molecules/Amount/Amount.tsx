@@ -41,7 +41,7 @@ export const Amount = ({
   const {formatAmount, formatWorth} = useLens();
   const amountText = formatAmount(money, isSigned);
   const worthText = isRate ? null : formatWorth(money);
-  const testID = isRate ? 'rate' : 'amount';
+  const testID = isRate ? 'rate' : undefined;
 
   if (layout === 'inline') {
     return (

@@ -51,6 +51,7 @@ export const LogTotalFooter = ({
           label={account.name}
           aria-label={`${text.paidFrom}: ${account.name}`}
           onPress={() => setOpenSheet('account')}
+          style={styles.chip}
         />
         <Chip
           hasOptions
@@ -58,6 +59,7 @@ export const LogTotalFooter = ({
           label={categoryName}
           aria-label={`${strings.common.fields.category}: ${categoryName}`}
           onPress={() => setOpenSheet('category')}
+          style={styles.chip}
         />
       </View>
       <LogTotalButtons
@@ -91,6 +93,7 @@ export const LogTotalFooter = ({
 };
 
 const styles = StyleSheet.create({
+  chip: {flexShrink: 1, maxWidth: '50%'},
   chips: {
     flexDirection: 'row',
     justifyContent: 'center',
