@@ -20,6 +20,9 @@ import {formatTrend} from '@utils/formatTrend';
 
 const {inflation, productDetail, products} = strings;
 
+// A read that fails after the write must not report the write as failed.
+const omitDetail = () => undefined;
+
 /** The one-tap changes to a product, each with its feedback and undo. */
 export const useProductActions = () => {
   const runtime = useRuntime();
@@ -34,12 +37,19 @@ export const useProductActions = () => {
     );
   };
 
+  const describeTrackedInflation = async () => {
+    const {trend} = await queryTrackedInflation(database);
+    return trend
+      ? inflation.trackedChange(formatTrend(trend, services.decimalMark))
+      : undefined;
+  };
+
   const mergeInto = (source: Product, target: Product) =>
     runAction(async () => {
       await mergeProducts(runtime, source.id, target.id);
       return {
         message: products.merge.merged(target.name),
-        detail: await describePurchases(target.id),
+        detail: await describePurchases(target.id).catch(omitDetail),
         undo: () => separateProduct(runtime, source.id),
       };
     });
@@ -49,7 +59,7 @@ export const useProductActions = () => {
       await separateProduct(runtime, id);
       return {
         message: productDetail.separated(name),
-        detail: await describePurchases(rootId),
+        detail: await describePurchases(rootId).catch(omitDetail),
         undo: () => mergeProducts(runtime, id, rootId),
       };
     });
@@ -69,14 +79,11 @@ export const useProductActions = () => {
       await (isTracked
         ? trackProduct(runtime, id)
         : untrackProduct(runtime, id));
-      const {trend} = await queryTrackedInflation(database);
       return {
         message: isTracked
           ? inflation.nowTracking(name)
           : inflation.stoppedTracking(name),
-        detail: trend
-          ? inflation.trackedChange(formatTrend(trend, services.decimalMark))
-          : undefined,
+        detail: await describeTrackedInflation().catch(omitDetail),
         undo: isTracked ? undefined : () => trackProduct(runtime, id),
       };
     });

@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Icon} from '@components/atoms/Icon';
@@ -15,8 +16,21 @@ import {useIsNarrow} from '@hooks/useIsNarrow';
 import {MAIN_TAB_ROUTES, type MainTabRoute} from '../routes';
 import {PlusButton} from './PlusButton';
 
+const PRELOAD_INTERVAL_MS = 200;
+
 export const MainTabBar = ({state, navigation, insets}: BottomTabBarProps) => {
   const styles = useStyles();
+
+  // Mounting the other tabs after start-up, one at a time, shortens their first tap.
+  useEffect(() => {
+    const timers = MAIN_TAB_ROUTES.slice(1).map(({name}, index) =>
+      setTimeout(
+        () => navigation.preload(name),
+        (index + 1) * PRELOAD_INTERVAL_MS,
+      ),
+    );
+    return () => timers.forEach(timer => clearTimeout(timer));
+  }, [navigation]);
   const isNarrow = useIsNarrow();
 
   const renderTab = ({name, icon}: MainTabRoute) => {

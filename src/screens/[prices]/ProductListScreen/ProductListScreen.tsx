@@ -26,6 +26,8 @@ export const ProductListScreen = () => {
   const {query, filter, changeFilter, loadMore} = useProductList();
   const {formatShelfPrice, decimalMark} = useShelfPrice();
   const isSearching = filter.searchText.trim() !== '';
+  // Their queries would otherwise run ahead of the list's.
+  const showsSuggestions = query.data !== undefined && !isSearching;
 
   if (query.data?.hasAnyPurchase === false) {
     return (
@@ -84,8 +86,8 @@ export const ProductListScreen = () => {
               )
             }
           </QueryBoundary>
-          {!isSearching && <MatchCard />}
-          {!isSearching && <DueSoon />}
+          {showsSuggestions && <MatchCard />}
+          {showsSuggestions && <DueSoon />}
           {!isSearching && products.length > 0 && (
             <SortHeader
               value={filter.sort}
