@@ -1,4 +1,4 @@
-import type {AccountKind} from '@domain/ledger/account';
+import type {LedgerAccountKind} from '@domain/ledger/account';
 import type {DecimalMark} from '@domain/money/parseAmount';
 import type {ResolvedItem} from '@domain/receipts/resolvedReceipt';
 import type {Cadence} from '@domain/settings/settings';
@@ -17,7 +17,7 @@ interface StepFields {
   account: {
     name: string;
     balance: string;
-    kind?: AccountKind;
+    kind?: LedgerAccountKind;
     currency?: string;
     inRunway?: boolean;
   };

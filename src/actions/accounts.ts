@@ -155,7 +155,7 @@ const planArchive = async (
 };
 
 /** Archives an account that is at zero once `closingEntry`, if given, is added. */
-export const archiveAccount = (
+export const archiveEmptyAccount = (
   runtime: Runtime,
   id: string,
   closingEntry: Entry | null = null,
@@ -170,7 +170,7 @@ export const archiveAccount = (
     ];
   });
 
-/** Returns the runway after `archiveAccount`, which also ends the account's pace. */
+/** Returns the runway after `archiveEmptyAccount`, which also ends the account's pace. */
 export const previewArchive = (
   runtime: Runtime,
   id: string,

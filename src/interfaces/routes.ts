@@ -1,7 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Day, Month} from '@domain/calendar/day';
-import type {AccountKind} from '@domain/ledger/account';
+import type {LedgerAccountKind} from '@domain/ledger/account';
 import type {CategoryType} from '@domain/ledger/category';
 import type {Period} from '@domain/prices/period';
 
@@ -53,7 +53,7 @@ export type RootStackParams = {
 
   // Accounts and runway
   AccountDetail: {accountId: string};
-  AccountEditor: {accountId?: string; kind?: AccountKind} | undefined;
+  AccountEditor: {accountId?: string; kind?: LedgerAccountKind} | undefined;
   ArchiveAccount: {accountId: string};
   CheckIn: undefined;
   RunwayDetail: undefined;

@@ -1,10 +1,10 @@
 import {strings} from '@constants/languages';
-import type {Account, AccountKind} from '@domain/ledger/account';
+import type {Account, LedgerAccountKind} from '@domain/ledger/account';
 import {normalizeText} from '@domain/text/normalizeText';
 
 /** Suggests a new account's currency, and its name unless that is taken. */
 export const getAccountDefaults = (
-  kind: AccountKind,
+  kind: LedgerAccountKind,
   homeCurrency: string,
   accounts: readonly Account[],
 ) => {

@@ -1,5 +1,5 @@
 import {
-  archiveAccount,
+  archiveEmptyAccount,
   editAccount,
   previewArchive,
   restoreAccount,
@@ -36,7 +36,7 @@ const submitArchive = (accountId, values = {}) => {
     isOneOff: false,
     ...values,
   });
-  return archiveAccount(runtime, accountId, data.closingEntry);
+  return archiveEmptyAccount(runtime, accountId, data.closingEntry);
 };
 const getBankBalance = () => getStoredAccount(runtime, bankId).balance;
 const getRunway = () => runtime.store.getState().runway;
@@ -119,7 +119,7 @@ test('the preview drops the archived account’s pace, as the save does', async 
 test('the last account that is not a loan cannot be archived', async () => {
   await addLoan();
 
-  await expect(archiveAccount(runtime, bankId)).rejects.toThrow(
+  await expect(archiveEmptyAccount(runtime, bankId)).rejects.toThrow(
     'Bank is your only account',
   );
 });
@@ -157,7 +157,7 @@ test.each([
 });
 
 test('a name that an archived account holds is refused as such', async () => {
-  await archiveAccount(runtime, await addOtherAccount({balance: 0}));
+  await archiveEmptyAccount(runtime, await addOtherAccount({balance: 0}));
 
   await expect(addOtherAccount()).rejects.toThrow('An archived account');
 });

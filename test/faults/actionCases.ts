@@ -1,6 +1,6 @@
 import {
   addAccount,
-  archiveAccount,
+  archiveEmptyAccount,
   editAccount,
   restoreAccount,
 } from '@actions/accounts';
@@ -89,8 +89,8 @@ export const ACTION_CASES = {
       name: 'Car loan',
       loan: {...loan.loan, apr: 4},
     }),
-  archiveAccount: (runtime, {card}) =>
-    archiveAccount(runtime, card.id, {
+  archiveEmptyAccount: (runtime, {card}) =>
+    archiveEmptyAccount(runtime, card.id, {
       kind: 'balance',
       accountId: card.id,
       balance: 0,

@@ -1,5 +1,5 @@
 import {format} from 'date-fns/format';
-import {archiveAccount} from '@actions/accounts';
+import {archiveEmptyAccount} from '@actions/accounts';
 import {commitWrite} from '@actions/commitWrite';
 import {addEntries} from '@actions/ledger';
 import {openRuntime} from '@actions/openRuntime';
@@ -154,7 +154,7 @@ describe('stale account reminders', () => {
 
   test('an archived account gets none', async () => {
     const {runtime} = await setUpReminders();
-    await archiveAccount(
+    await archiveEmptyAccount(
       runtime,
       await addTestAccount(runtime, {
         name: 'Old',

@@ -1,4 +1,4 @@
-import {archiveAccount} from '@actions/accounts';
+import {archiveEmptyAccount} from '@actions/accounts';
 import {addEntries, reverseEntries} from '@actions/ledger';
 import {queryTransactionDetail} from '@db/queries/transactionDetail';
 import {canCorrect, canName, canReverse} from '@domain/history/historyLine';
@@ -58,7 +58,7 @@ test('a transfer to an archived account cannot be changed', async () => {
     },
   ]);
 
-  await archiveAccount(runtime, targetAccountId);
+  await archiveEmptyAccount(runtime, targetAccountId);
 
   expect(await queryAllowedChanges(transferId)).toEqual([]);
 });

@@ -1,4 +1,8 @@
-import {archiveAccount, editAccount, restoreAccount} from '@actions/accounts';
+import {
+  archiveEmptyAccount,
+  editAccount,
+  restoreAccount,
+} from '@actions/accounts';
 import {addEntries} from '@actions/ledger';
 import {queryBookBalance, queryLastLineDay} from '@db/queries/bookBalance';
 import {openLegacyDatabase} from '../support/legacySqlite';
@@ -51,7 +55,7 @@ test('the last line’s day is read', async () => {
 test('a restored account takes edits again', async () => {
   const cashId = await addTestAccount(runtime, {name: 'Cash', balance: 0});
   const details = {name: 'Wallet', kind: 'cash', isInRunway: false, loan: null};
-  await archiveAccount(runtime, cashId);
+  await archiveEmptyAccount(runtime, cashId);
   await restoreAccount(runtime, cashId);
 
   await editAccount(runtime, cashId, details);

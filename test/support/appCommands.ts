@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {archiveAccount, editAccount, restoreAccount} from '@actions/accounts';
+import {
+  archiveEmptyAccount,
+  editAccount,
+  restoreAccount,
+} from '@actions/accounts';
 import {saveCategory} from '@actions/categories';
 import {runForegroundWork} from '@actions/foregroundWork';
 import {addEntries} from '@actions/ledger';
@@ -70,12 +74,12 @@ const COMMANDS = {
       {kind: 'balance', accountId, balance: -amount, date},
     ]);
   },
-  archiveAccount: (runtime, command) => {
+  archiveEmptyAccount: (runtime, command) => {
     const accountId = selectAccount(runtime, command).id;
     const date = command.keepsDate
       ? command.date
       : runtime.store.getState().today;
-    return archiveAccount(runtime, accountId, {
+    return archiveEmptyAccount(runtime, accountId, {
       kind: 'balance',
       accountId,
       balance: 0,

@@ -3,7 +3,7 @@ import {queryMonthBreakdown} from '@db/queries/monthBreakdown';
 import {
   addDays,
   findEarliestDay,
-  shiftMonth,
+  offsetMonth,
   toMonth,
   type Month,
 } from '@domain/calendar/day';
@@ -43,7 +43,7 @@ const reportMonths = async (runtime: Runtime) => {
   for (
     let month = toMonth(firstDay ?? today);
     month <= lastMonth;
-    month = shiftMonth(month, 1)
+    month = offsetMonth(month, 1)
   ) {
     months[month] = await reportMonth(runtime, month);
   }

@@ -1,4 +1,8 @@
-import {addAccount, archiveAccount, type NewAccount} from '@actions/accounts';
+import {
+  addAccount,
+  archiveEmptyAccount,
+  type NewAccount,
+} from '@actions/accounts';
 import {createAccountSchema} from '@actions/forms/accountForm';
 import {createLoanSchema} from '@actions/forms/loanForm';
 import {
@@ -60,5 +64,5 @@ export const ACCOUNT_STEP_HANDLERS: StepHandlers<
   },
 
   archive: async ({runtime}, step) =>
-    archiveAccount(runtime, getAccountByName(runtime, step.account).id),
+    archiveEmptyAccount(runtime, getAccountByName(runtime, step.account).id),
 };

@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {
-  ACCOUNT_KINDS,
+  LEDGER_ACCOUNT_KINDS,
   negateIfDebt,
-  type AccountKind,
+  type LedgerAccountKind,
 } from '@domain/ledger/account';
 import type {NewAccount} from '../accounts';
 import {
@@ -16,7 +16,7 @@ import type {FormContext, FormSchemaFactory} from './formSchema';
 export interface AccountFormValues {
   name: string;
   /** `debt` makes a card, whose `balance` is what is owed. */
-  kind: AccountKind;
+  kind: LedgerAccountKind;
   currency: string;
   balance: string;
   date: string;
@@ -28,7 +28,7 @@ export const createAccountFields = (
   context: FormContext,
 ) => ({
   name: nameField,
-  kind: z.enum(ACCOUNT_KINDS),
+  kind: z.enum(LEDGER_ACCOUNT_KINDS),
   currency: currencyField,
   balance: createAmountField(currency, context, 'any'),
 });
@@ -60,6 +60,6 @@ export const createAccountEditSchema: FormSchemaFactory<
 > = () =>
   z.object({
     name: nameField,
-    kind: z.enum(ACCOUNT_KINDS),
+    kind: z.enum(LEDGER_ACCOUNT_KINDS),
     isInRunway: z.boolean(),
   });

@@ -4,10 +4,10 @@ import {faCreditCard} from '@fortawesome/free-solid-svg-icons/faCreditCard';
 import {faFileContract} from '@fortawesome/free-solid-svg-icons/faFileContract';
 import {faPiggyBank} from '@fortawesome/free-solid-svg-icons/faPiggyBank';
 import {faWallet} from '@fortawesome/free-solid-svg-icons/faWallet';
-import type {AccountDetails, AccountKind} from '@domain/ledger/account';
+import type {AccountDetails, LedgerAccountKind} from '@domain/ledger/account';
 import type {TintedIcon} from './tintedIcon';
 
-export const ACCOUNT_ICONS: Record<AccountKind | 'loan', TintedIcon> = {
+export const ACCOUNT_ICONS: Record<LedgerAccountKind | 'loan', TintedIcon> = {
   bank: {icon: faBuildingColumns, tint: 'blue'},
   cash: {icon: faWallet, tint: 'green'},
   savings: {icon: faPiggyBank, tint: 'pink'},

@@ -48,7 +48,7 @@ export const isValidDay = (text: string): boolean =>
 
 export const toMonth = (day: Day): Month => day.slice(0, 7);
 
-export const shiftMonth = (month: Month, monthCount: number): Month =>
+export const offsetMonth = (month: Month, monthCount: number): Month =>
   toMonth(addMonths(`${month}-01`, monthCount));
 
 const sortDays = (days: (Day | null | undefined)[]) =>

@@ -1,6 +1,6 @@
 import {
   addDays,
-  shiftMonth,
+  offsetMonth,
   toMonth,
   type Day,
   type Month,
@@ -56,10 +56,10 @@ export const getCalendarPage = (
   const {cadence, runningIndex} = streak;
   const {monthCount, columnCount, getRowKey} = LAYOUTS[cadence];
   const runningMonth = toMonth(getPeriodFirstDay(runningIndex, cadence));
-  const lastMonth = shiftMonth(runningMonth, -pageIndex * monthCount);
-  const firstMonth = shiftMonth(lastMonth, 1 - monthCount);
+  const lastMonth = offsetMonth(runningMonth, -pageIndex * monthCount);
+  const firstMonth = offsetMonth(lastMonth, 1 - monthCount);
   const firstIndex = getFirstIndexIn(firstMonth, cadence);
-  const endIndex = getFirstIndexIn(shiftMonth(lastMonth, 1), cadence);
+  const endIndex = getFirstIndexIn(offsetMonth(lastMonth, 1), cadence);
 
   const periods = Array.from({length: endIndex - firstIndex}, (_, offset) => ({
     firstDay: getPeriodFirstDay(firstIndex + offset, cadence),

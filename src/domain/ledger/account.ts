@@ -1,7 +1,7 @@
 import {addDays, type Day} from '../calendar/day';
 import {LedgerError} from './LedgerError';
 
-export const ACCOUNT_KINDS = [
+export const LEDGER_ACCOUNT_KINDS = [
   'bank',
   'cash',
   'savings',
@@ -9,7 +9,7 @@ export const ACCOUNT_KINDS = [
   'debt',
 ] as const;
 
-export type AccountKind = (typeof ACCOUNT_KINDS)[number];
+export type LedgerAccountKind = (typeof LEDGER_ACCOUNT_KINDS)[number];
 
 export interface LoanTerms {
   /** Percent per year. */
@@ -22,7 +22,7 @@ export interface LoanTerms {
 export interface AccountDetails {
   name: string;
   currency: string;
-  kind: AccountKind;
+  kind: LedgerAccountKind;
   isInRunway: boolean;
   /** A `debt` account is a loan if it has terms, and otherwise a card. */
   loan: LoanTerms | null;
@@ -48,8 +48,10 @@ export const isActive = (account: Account): boolean =>
   account.archivedDay === null;
 
 /** Converts between a ledger balance and what the user types, in either direction. */
-export const negateIfDebt = (kind: AccountKind, amount: number): number =>
-  kind === 'debt' ? 0 - amount : amount;
+export const negateIfDebt = (
+  kind: LedgerAccountKind,
+  amount: number,
+): number => (kind === 'debt' ? 0 - amount : amount);
 
 export const getAccount = (
   accounts: readonly Account[],

@@ -2,15 +2,18 @@ import {useController, type FieldValues} from 'react-hook-form';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {FieldFrame} from '@components/molecules/FieldFrame';
 import {strings} from '@constants/languages';
-import {ACCOUNT_KINDS, type AccountKind} from '@domain/ledger/account';
+import {
+  LEDGER_ACCOUNT_KINDS,
+  type LedgerAccountKind,
+} from '@domain/ledger/account';
 import type {FieldBinding} from '@interfaces/formField';
 
 interface AccountKindFieldProps<
   Values extends FieldValues,
   Output,
-> extends FieldBinding<Values, Output, AccountKind> {
+> extends FieldBinding<Values, Output, LedgerAccountKind> {
   allowsCard?: boolean;
-  onSelect?(kind: AccountKind): void;
+  onSelect?(kind: LedgerAccountKind): void;
 }
 
 const label = strings.accounts.editor.kind;
@@ -22,7 +25,7 @@ export const AccountKindField = <Values extends FieldValues, Output>({
   onSelect,
 }: AccountKindFieldProps<Values, Output>) => {
   const {field} = useController({control, name});
-  const options = ACCOUNT_KINDS.filter(
+  const options = LEDGER_ACCOUNT_KINDS.filter(
     kind => allowsCard || kind !== 'debt',
   ).map(kind => ({
     value: kind,
@@ -30,7 +33,7 @@ export const AccountKindField = <Values extends FieldValues, Output>({
   }));
   return (
     <FieldFrame label={label}>
-      <ChipGroup<AccountKind>
+      <ChipGroup<LedgerAccountKind>
         label={label}
         options={options}
         value={field.value}

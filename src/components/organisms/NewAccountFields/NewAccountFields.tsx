@@ -2,7 +2,7 @@ import {useFormContext, useWatch} from 'react-hook-form';
 import type {AccountFormValues} from '@actions/forms/accountForm';
 import {TextField} from '@components/molecules/TextField';
 import {strings} from '@constants/languages';
-import type {AccountKind} from '@domain/ledger/account';
+import type {LedgerAccountKind} from '@domain/ledger/account';
 import {useAppStore} from '@hooks/useAppStore';
 import {getAccountDefaults} from '@utils/accountDefaults';
 import {AccountKindField} from '../AccountKindField';
@@ -23,7 +23,7 @@ export const NewAccountFields = ({
   const kind = useWatch({control, name: 'kind'});
   const accounts = useAppStore(state => state.accounts);
 
-  const replaceUneditedDefaults = (nextKind: AccountKind) => {
+  const replaceUneditedDefaults = (nextKind: LedgerAccountKind) => {
     const defaults = getAccountDefaults(kind, homeCurrency, accounts);
     const nextDefaults = getAccountDefaults(nextKind, homeCurrency, accounts);
     for (const fieldName of ['name', 'currency'] as const) {

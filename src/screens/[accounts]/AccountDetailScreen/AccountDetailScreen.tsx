@@ -5,7 +5,7 @@ import {getAccount} from '@domain/ledger/account';
 import {useAppStore} from '@hooks/useAppStore';
 import type {RootScreenProps} from '@interfaces/routes';
 import {AccountActions} from './partials/AccountActions';
-import {BalanceCard} from './partials/BalanceCard';
+import {AccountSummaryPanel} from './partials/AccountSummaryPanel';
 import {RestoreAccount} from './partials/RestoreAccount';
 
 export const AccountDetailScreen = ({
@@ -21,7 +21,7 @@ export const AccountDetailScreen = ({
         filter={{accountId}}
         header={
           <>
-            <BalanceCard account={account} />
+            <AccountSummaryPanel account={account} />
             {account.archivedDay === null ? (
               <AccountActions account={account} />
             ) : (

@@ -11,7 +11,7 @@ import {SPACING} from '@constants/theme/metrics';
 import {isActive} from '@domain/ledger/account';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
-import {ArchivedAccounts} from './partials/ArchivedAccounts';
+import {ArchiveChip} from './partials/ArchiveChip';
 
 const text = strings.accounts;
 /** A longer name would wrap the update button's label. */
@@ -56,7 +56,7 @@ export const AccountListScreen = () => {
               label={text.add}
               onPress={() => navigation.navigate('AccountEditor')}
             />
-            <ArchivedAccounts />
+            <ArchiveChip />
           </View>
         </>
       }

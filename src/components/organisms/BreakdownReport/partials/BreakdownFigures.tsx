@@ -12,7 +12,7 @@ import {SPACING} from '@constants/theme/metrics';
 import {sumAmounts} from '@domain/ledger/transaction';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useLens} from '@hooks/useLens';
-import {DonutChart} from '../../DonutChart';
+import {BreakdownDonut} from '../../BreakdownDonut';
 import type {BreakdownRow} from '../breakdownRows';
 
 export interface BreakdownTexts {
@@ -56,7 +56,7 @@ export const BreakdownFigures = ({
     <>
       <Panel style={styles.card}>
         {header}
-        <DonutChart slices={slices} label={text.chart}>
+        <BreakdownDonut slices={slices} label={text.chart}>
           <AppText variant="caption" color="textMuted" isCentered>
             {totalLabel}
           </AppText>
@@ -66,7 +66,7 @@ export const BreakdownFigures = ({
             variant="title"
             isCentered
           />
-        </DonutChart>
+        </BreakdownDonut>
         {netAmount < grossAmount && (
           <AppText variant="caption" color="textMuted" isCentered>
             {text.netTotal(

@@ -5,7 +5,7 @@ import {AppText} from '@components/atoms/AppText';
 import {IconButton} from '@components/atoms/IconButton';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
-import {shiftMonth, type Month} from '@domain/calendar/day';
+import {offsetMonth, type Month} from '@domain/calendar/day';
 import {formatMonth} from '@utils/formatDate';
 
 interface MonthStepperProps {
@@ -29,7 +29,7 @@ export const MonthStepper = ({
       size={15}
       label={text.previousMonth}
       disabled={!hasPrevious}
-      onPress={() => onChange(shiftMonth(month, -1))}
+      onPress={() => onChange(offsetMonth(month, -1))}
     />
     <AppText
       role="heading"
@@ -44,7 +44,7 @@ export const MonthStepper = ({
       size={15}
       label={text.nextMonth}
       disabled={!hasNext}
-      onPress={() => onChange(shiftMonth(month, 1))}
+      onPress={() => onChange(offsetMonth(month, 1))}
     />
   </View>
 );

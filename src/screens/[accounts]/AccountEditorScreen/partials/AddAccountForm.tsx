@@ -8,7 +8,7 @@ import {SwitchField} from '@components/molecules/SwitchField';
 import {NewAccountFields} from '@components/organisms/NewAccountFields';
 import {FormPage} from '@components/templates/FormPage';
 import {strings} from '@constants/languages';
-import type {AccountKind} from '@domain/ledger/account';
+import type {LedgerAccountKind} from '@domain/ledger/account';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
 import {useRuntime} from '@hooks/useRuntime';
@@ -17,7 +17,7 @@ import {getAccountDefaults} from '@utils/accountDefaults';
 
 const text = strings.accounts.editor;
 
-export const AddAccountForm = ({kind}: {kind: AccountKind}) => {
+export const AddAccountForm = ({kind}: {kind: LedgerAccountKind}) => {
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   const defaults = useAppStore(({accounts, settings, today}) => ({

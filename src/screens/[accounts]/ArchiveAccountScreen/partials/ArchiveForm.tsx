@@ -1,5 +1,5 @@
 import {useController} from 'react-hook-form';
-import {archiveAccount} from '@actions/accounts';
+import {archiveEmptyAccount} from '@actions/accounts';
 import {Amount} from '@components/molecules/Amount';
 import {AmountField} from '@components/molecules/AmountField';
 import {ListRow} from '@components/molecules/ListRow';
@@ -40,7 +40,7 @@ export const ArchiveForm = (options: ArchiveFormOptions) => {
       form={form}
       submitLabel={text.submit}
       onSubmit={async ({accountId, closingEntry}) => {
-        await archiveAccount(runtime, accountId, closingEntry);
+        await archiveEmptyAccount(runtime, accountId, closingEntry);
         return {message: text.archived(account.name)};
       }}
       onSaved={navigation.popToTop}>

@@ -13,7 +13,7 @@ export interface DonutSlice {
   onPress(): void;
 }
 
-interface DonutChartProps extends PropsWithChildren {
+interface BreakdownDonutProps extends PropsWithChildren {
   slices: readonly DonutSlice[];
   /** Read by screen readers in place of the ring. */
   label: string;
@@ -26,7 +26,11 @@ const CENTER = OUTER_RADIUS + GAP_WIDTH / 2;
 const MAX_TAP_DISTANCE = 8;
 
 /** Shows `children` in the centre of the ring. */
-export const DonutChart = ({slices, label, children}: DonutChartProps) => {
+export const BreakdownDonut = ({
+  slices,
+  label,
+  children,
+}: BreakdownDonutProps) => {
   const colors = useColors();
   const data = slices.map(({amount, tint}) => ({
     value: amount,

@@ -12,7 +12,7 @@ import {useAppStore} from '@hooks/useAppStore';
 const text = strings.accounts;
 
 /** A chip that lists the archived accounts, if there are any. */
-export const ArchivedAccounts = () => {
+export const ArchiveChip = () => {
   const navigation = useAppNavigation();
   const archivedAccounts = useAppStore(({accounts}) =>
     accounts.filter(account => !isActive(account)),

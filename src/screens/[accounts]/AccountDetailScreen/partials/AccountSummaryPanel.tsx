@@ -11,7 +11,7 @@ import {useLens} from '@hooks/useLens';
 
 const text = strings.accounts.detail;
 
-export const BalanceCard = ({account}: {account: Account}) => {
+export const AccountSummaryPanel = ({account}: {account: Account}) => {
   const {lens, formatAmount} = useLens();
   const {homeMoney, updateAgeText} = useAccountSummary(account);
   const isOwed = account.kind === 'debt' && account.balance <= 0;
