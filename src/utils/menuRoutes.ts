@@ -17,7 +17,6 @@ const toTabRoute = (
   params,
 });
 
-export const getHomeRoute = (): MenuRoute => toTabRoute({screen: 'Home'});
 
 export const getAccountsRoute = (
   params: NavigatorScreenParams<AccountsTabParams>,

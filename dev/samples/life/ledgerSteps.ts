@@ -6,7 +6,7 @@ import {createIrregularSteps, type GetTime} from './irregularSteps';
 const CYCLE_COUNT = 13;
 const CYCLE_DAYS = 30;
 /** The last monthly check-in was three days ago. */
-export const LIFE_DAY_COUNT = CYCLE_COUNT * CYCLE_DAYS + 3;
+const LIFE_DAY_COUNT = CYCLE_COUNT * CYCLE_DAYS + 3;
 
 const CARD_EXPENSES = [
   {category: 'Car', note: 'Fuel', typicalAmount: 55},

@@ -30,7 +30,7 @@ const RECEIPT_HAS_WORD = `(instr(shops.normalizedName, ?)
   OR EXISTS (${selectMatchingItem(PRODUCT_HAS_WORD)}))`;
 
 /** Returns the newest matches first. A `rowCount` of -1 means no limit. */
-export const queryListedReceipts = (
+const queryListedReceipts = (
   database: Database,
   {searchText, scope}: ReceiptFilter,
   rowCount: number,
@@ -79,4 +79,9 @@ export const queryReceiptPage = async (
     ],
     hasMore: true,
   };
+};
+
+export const queryHasAnyReceipt = async (database: Database): Promise<boolean> => {
+  const receipts = await queryListedReceipts(database, {searchText: '', scope: 'all'}, 1);
+  return receipts.length > 0;
 };

@@ -5,7 +5,7 @@ import {MAX_TIMESTAMP} from '../limits';
 export const LENSES = ['days', 'USD', 'EUR', 'BTC'] as const;
 export const CADENCES = ['day', 'week', 'month'] as const;
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
-export const DEFAULT_HOME_CURRENCY = 'EUR';
+const DEFAULT_HOME_CURRENCY = 'EUR';
 
 export type Lens = (typeof LENSES)[number];
 export type Cadence = (typeof CADENCES)[number];

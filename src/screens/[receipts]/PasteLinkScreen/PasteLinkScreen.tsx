@@ -17,13 +17,15 @@ export const PasteLinkScreen = ({navigation}: RootScreenProps<'PasteLink'>) => {
   const {clipboard} = useRuntime().services;
   const {runAction} = useAction();
   const form = useSchemaForm(createPastedLinkSchema, {text: ''});
-  const openPreview = form.handleSubmit(values =>
-    navigation.replace('ReceiptPreview', {
+  const openPreview = form.handleSubmit(values => {
+    // The preview replaces this screen and the scanner beneath it.
+    navigation.pop(2);
+    navigation.push('ReceiptPreview', {
       ...values,
       source: 'link',
       isExternal: false,
-    }),
-  );
+    });
+  });
   const pasteClipboard = () =>
     runAction(async () => {
       form.setValue('text', await clipboard.readText());

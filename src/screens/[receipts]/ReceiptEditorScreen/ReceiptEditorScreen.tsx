@@ -8,7 +8,7 @@ import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import {useRuntime} from '@hooks/useRuntime';
 import type {RootScreenProps} from '@interfaces/routes';
-import {ReceiptLoader} from '../shared/ReceiptLoader';
+import {ReceiptLoader} from '../partials/ReceiptLoader';
 import {ReceiptForm} from './partials/ReceiptForm';
 
 const ReceiptEditor = ({receipt}: {receipt: Receipt}) => {

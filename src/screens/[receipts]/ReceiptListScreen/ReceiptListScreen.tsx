@@ -10,9 +10,12 @@ import {EmptyState} from '@components/molecules/EmptyState';
 import {QueryBoundary} from '@components/molecules/QueryBoundary';
 import {SearchBox} from '@components/molecules/SearchBox';
 import {GroupedList} from '@components/organisms/GroupedList';
+import {PageScroll} from '@components/templates/PageScroll';
 import {strings} from '@constants/languages';
 import {SPACING} from '@constants/theme/metrics';
+import {queryHasAnyReceipt} from '@db/queries/receiptList';
 import {useAppNavigation} from '@hooks/useAppNavigation';
+import {useLiveQuery} from '@hooks/useLiveQuery';
 import {useReceiptPages} from '@hooks/useReceiptPages';
 import {createReceiptSections} from './createReceiptSections';
 import {ReceiptListRow} from './partials/ReceiptListRow';
@@ -26,33 +29,17 @@ const SCOPE_OPTIONS = [
 export const ReceiptListScreen = () => {
   const navigation = useAppNavigation();
   const [scope, setScope] = useState<'all' | 'warranties'>('all');
+  const hasAnyReceipt = useLiveQuery(queryHasAnyReceipt).data;
   const {query, searchText, setSearchText, loadMore} = useReceiptPages(scope);
   const sections = useMemo(
     () => createReceiptSections(query.data?.receipts ?? []),
     [query.data],
   );
   const openScanner = () => navigation.navigate('Scanner');
-  const getEmptyState = () => {
-    if (searchText.trim() !== '') {
-      return {
-        icon: faMagnifyingGlass,
-        title: text.noMatchTitle,
-        message: text.noMatch,
-      };
-    }
-    return scope === 'warranties'
-      ? {
-          icon: faShieldHalved,
-          title: text.noWarrantyTitle,
-          message: text.noWarranty,
-        }
-      : {
-          icon: faQrcode,
-          title: text.emptyTitle,
-          message: text.empty,
-          action: {label: text.scan, onPress: openScanner},
-        };
-  };
+  if (hasAnyReceipt === false) {
+    return (<PageScroll><EmptyState icon={faQrcode} tint="blue" title={text.emptyTitle} message={text.empty} action={{label: text.scan, onPress: openScanner}} /></PageScroll>);
+  }
+  const noMatchState = searchText.trim() === '' ? {icon: faShieldHalved, title: text.noWarrantyTitle, message: text.noWarranty} : {icon: faMagnifyingGlass, title: text.noMatchTitle, message: text.noMatch};
   return (
     <GroupedList
       sections={sections}
@@ -82,7 +69,7 @@ export const ReceiptListScreen = () => {
           <QueryBoundary query={query}>
             {page =>
               page.receipts.length === 0 && (
-                <EmptyState tint="blue" {...getEmptyState()} />
+                <EmptyState tint="blue" {...noMatchState} />
               )
             }
           </QueryBoundary>

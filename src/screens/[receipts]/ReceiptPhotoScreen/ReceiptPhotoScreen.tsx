@@ -12,9 +12,9 @@ import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import type {RootScreenProps} from '@interfaces/routes';
 import {getReceiptTitle} from '@utils/describeReceipt';
-import {ReceiptLoader} from '../shared/ReceiptLoader';
-import {useShareFile} from '../shared/useShareFile';
-import {useStoredImage} from '../shared/useStoredImage';
+import {ReceiptLoader} from '../partials/ReceiptLoader';
+import {useShareFile} from '../partials/useShareFile';
+import {useStoredImage} from '../partials/useStoredImage';
 import {ZoomableImage} from './partials/ZoomableImage';
 
 const text = strings.receipts.detail;

@@ -58,7 +58,7 @@ export const ScannerScreen = ({
                   title: text.pasteLink,
                   icon: faLink,
                   tint: 'blue',
-                  onPress: () => navigation.replace('PasteLink'),
+                  onPress: () => navigation.navigate('PasteLink'),
                 },
               ]}
             />

@@ -8,7 +8,7 @@ import {strings} from '@constants/languages';
 import {queryReceipt} from '@db/queries/receipts';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import type {RootScreenProps} from '@interfaces/routes';
-import {ReceiptLoader} from '../shared/ReceiptLoader';
+import {ReceiptLoader} from '../partials/ReceiptLoader';
 import {WarrantyForm} from './partials/WarrantyForm';
 
 const text = strings.receipts.warranty;

@@ -14,8 +14,8 @@ import {useAction} from '@hooks/useAction';
 import {useAppNavigation} from '@hooks/useAppNavigation';
 import {useAppStore} from '@hooks/useAppStore';
 import {useRuntime} from '@hooks/useRuntime';
-import {describeWarranty} from '../../shared/describeWarranty';
-import {useShareFile} from '../../shared/useShareFile';
+import {describeWarranty} from '../../partials/describeWarranty';
+import {useShareFile} from '../../partials/useShareFile';
 import {LinkedExpenseRow} from './LinkedExpenseRow';
 
 const {detail: text, warranty: warrantyText} = strings.receipts;

@@ -23,7 +23,7 @@ import {useAppStore} from '@hooks/useAppStore';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import {useRuntime} from '@hooks/useRuntime';
 import {useSchemaForm} from '@hooks/useSchemaForm';
-import {PhotoThumbnail} from '../../shared/PhotoThumbnail';
+import {PhotoThumbnail} from '../../partials/PhotoThumbnail';
 import {ReadCodeRow} from './ReadCodeRow';
 
 const {receipts: text, scan: scanText} = strings;

@@ -18,8 +18,8 @@ import {useColors} from '@hooks/useColors';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import {joinCaptions} from '@utils/describeLine';
 import {formatReceiptTime} from '@utils/describeReceipt';
-import {CollapsibleItems} from '../../shared/CollapsibleItems';
-import {TotalPanel} from '../../shared/TotalPanel';
+import {CollapsibleItems} from '../../partials/CollapsibleItems';
+import {TotalPanel} from '../../partials/TotalPanel';
 import type {Draft} from '../useReceiptPreview';
 
 interface DraftPageProps {

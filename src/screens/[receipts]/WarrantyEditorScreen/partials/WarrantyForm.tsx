@@ -15,7 +15,7 @@ import type {Receipt} from '@domain/receipts/receipt';
 import {useAppStore} from '@hooks/useAppStore';
 import {useRuntime} from '@hooks/useRuntime';
 import {useSchemaForm} from '@hooks/useSchemaForm';
-import {describeWarranty} from '../../shared/describeWarranty';
+import {describeWarranty} from '../../partials/describeWarranty';
 
 const text = strings.receipts.warranty;
 const LENGTHS_IN_MONTHS = [6, 12, 24, 36, 60];
