@@ -17,7 +17,6 @@ const toTabRoute = (
   params,
 });
 
-
 export const getAccountsRoute = (
   params: NavigatorScreenParams<AccountsTabParams>,
 ): MenuRoute => toTabRoute({screen: 'AccountsSection', params});

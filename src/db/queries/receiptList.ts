@@ -81,7 +81,13 @@ export const queryReceiptPage = async (
   };
 };
 
-export const queryHasAnyReceipt = async (database: Database): Promise<boolean> => {
-  const receipts = await queryListedReceipts(database, {searchText: '', scope: 'all'}, 1);
+export const queryHasAnyReceipt = async (
+  database: Database,
+): Promise<boolean> => {
+  const receipts = await queryListedReceipts(
+    database,
+    {searchText: '', scope: 'all'},
+    1,
+  );
   return receipts.length > 0;
 };

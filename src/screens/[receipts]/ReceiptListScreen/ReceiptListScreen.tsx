@@ -37,9 +37,30 @@ export const ReceiptListScreen = () => {
   );
   const openScanner = () => navigation.navigate('Scanner');
   if (hasAnyReceipt === false) {
-    return (<PageScroll><EmptyState icon={faQrcode} tint="blue" title={text.emptyTitle} message={text.empty} action={{label: text.scan, onPress: openScanner}} /></PageScroll>);
+    return (
+      <PageScroll>
+        <EmptyState
+          icon={faQrcode}
+          tint="blue"
+          title={text.emptyTitle}
+          message={text.empty}
+          action={{label: text.scan, onPress: openScanner}}
+        />
+      </PageScroll>
+    );
   }
-  const noMatchState = searchText.trim() === '' ? {icon: faShieldHalved, title: text.noWarrantyTitle, message: text.noWarranty} : {icon: faMagnifyingGlass, title: text.noMatchTitle, message: text.noMatch};
+  const noMatchState =
+    searchText.trim() === ''
+      ? {
+          icon: faShieldHalved,
+          title: text.noWarrantyTitle,
+          message: text.noWarranty,
+        }
+      : {
+          icon: faMagnifyingGlass,
+          title: text.noMatchTitle,
+          message: text.noMatch,
+        };
   return (
     <GroupedList
       sections={sections}
