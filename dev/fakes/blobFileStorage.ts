@@ -62,8 +62,11 @@ export const createBlobFileStorage = (store: BlobStore): FileStorage => {
       await store.set(path, new Blob([decodeData(data, encoding)]));
     },
     appendFile: async (path, data, encoding) => {
-      const existing = (await store.get(path)) ?? '';
-      await store.set(path, new Blob([existing, decodeData(data, encoding)]));
+      const existingBlob = (await store.get(path)) ?? '';
+      await store.set(
+        path,
+        new Blob([existingBlob, decodeData(data, encoding)]),
+      );
     },
     moveFile: async (sourcePath, targetPath) => {
       await store.set(targetPath, await getBlob(sourcePath));

@@ -29,11 +29,11 @@ export const submitForm = <Values, Output>(
   createSchema: FormSchemaFactory<Values, Output>,
   values: NoInfer<Values>,
 ): Output => {
-  const parsed = parseFormValues(runtime, createSchema, values);
-  if (!parsed.success) {
-    throw parsed.error;
+  const parseResult = parseFormValues(runtime, createSchema, values);
+  if (!parseResult.success) {
+    throw parseResult.error;
   }
-  return parsed.data;
+  return parseResult.data;
 };
 
 export const getStepDay = (step: Pick<Step, 'at' | 'date'>): string =>

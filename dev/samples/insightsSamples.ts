@@ -18,7 +18,7 @@ const createTwoBalanceSteps = (
   {at: getTimeDaysAgo(now, 0), do: 'balance', account: 'Bank', amount},
 ];
 
-const createUntidyMonthSteps = (now: number): Step[] => {
+const createIrregularMonthSteps = (now: number): Step[] => {
   const at = getTimeDaysAgo(now, 0);
   const expense = {at, do: 'expense', account: 'Bank'} as const;
   const income = {at, do: 'income', account: 'Bank'} as const;
@@ -75,7 +75,7 @@ export const INSIGHTS_SAMPLES: Sample[] = [
   {
     id: 'untidy-month',
     label: 'A refund, no category and lek',
-    createScenario: now => ({steps: createUntidyMonthSteps(now)}),
+    createScenario: now => ({steps: createIrregularMonthSteps(now)}),
   },
   {
     id: 'ten-years',

@@ -15,7 +15,7 @@ const TOURS = [
   {trend: [openTab('Insights'), tapRole('tab', 'Trend')]},
 ];
 
-const STYLE = `
+const COLLAGE_CSS = `
   body {display: flex; gap: 30px; width: max-content; margin: 0; padding: 30px; background: #e4e4ee}
   img {width: 390px; padding-top: 20px; border-radius: 32px}
 `;
@@ -41,7 +41,7 @@ test('capture the README picture', async ({app, page, context}) => {
 
   const collage = await context.newPage();
   await collage.setContent(
-    `<!doctype html><style>${STYLE}</style>${images.join('')}`,
+    `<!doctype html><style>${COLLAGE_CSS}</style>${images.join('')}`,
   );
   await collage
     .locator('body')

@@ -2,7 +2,7 @@ import {reloadOverview} from './commitWrite';
 import {refreshRates} from './rates';
 import {cleanUpReceiptsOnOpen} from './receipts/cleanup';
 import {recoverDrafts} from './receipts/drafts';
-import {retryDueReceipts, retryUnreachedReceipts} from './receipts/retries';
+import {retryDueReceipts, retryReceiptsOnReconnect} from './receipts/retries';
 import {syncReminders} from './reminders';
 import type {Runtime} from './runtime';
 import {deleteOldSharedFiles} from './export/sharedFiles';
@@ -26,7 +26,7 @@ const runTasks = async (runtime: Runtime, tasks: Task[]) => {
 
 /** Runs when connectivity returns. */
 export const runNetworkWork = (runtime: Runtime): Promise<void> =>
-  runTasks(runtime, [...NETWORK_TASKS, retryUnreachedReceipts]);
+  runTasks(runtime, [...NETWORK_TASKS, retryReceiptsOnReconnect]);
 
 /** Runs at start-up and on each return to the app. */
 export const runForegroundWork = async (runtime: Runtime): Promise<void> => {

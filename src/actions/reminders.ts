@@ -47,19 +47,23 @@ const toNotification = (reminder: Reminder): ScheduledNotification => {
 
 const updateSchedule = async (
   notifier: Notifier,
-  expected: ScheduledNotification[],
+  expectedNotifications: ScheduledNotification[],
 ) => {
-  const scheduled = await notifier.listScheduled();
-  const obsolete = scheduled.filter(
-    ({id}) => !expected.some(notification => notification.id === id),
+  const scheduledNotifications = await notifier.listScheduled();
+  const obsoleteNotifications = scheduledNotifications.filter(
+    ({id}) =>
+      !expectedNotifications.some(notification => notification.id === id),
   );
-  const missing = expected.filter(
-    notification => !scheduled.some(other => shallow(other, notification)),
+  const missingNotifications = expectedNotifications.filter(
+    notification =>
+      !scheduledNotifications.some(other => shallow(other, notification)),
   );
   // Cancelling first keeps the total under the system's limit.
-  await Promise.allSettled(obsolete.map(({id}) => notifier.cancel(id)));
   await Promise.allSettled(
-    missing.map(notification => notifier.schedule(notification)),
+    obsoleteNotifications.map(({id}) => notifier.cancel(id)),
+  );
+  await Promise.allSettled(
+    missingNotifications.map(notification => notifier.schedule(notification)),
   );
 };
 

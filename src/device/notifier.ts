@@ -24,8 +24,8 @@ export const notifier: Notifier = {
     toPermissionStatus(await notifee.requestPermission()),
 
   listScheduled: async () => {
-    const scheduled = await notifee.getTriggerNotifications();
-    return scheduled.map(({notification}) => {
+    const triggerNotifications = await notifee.getTriggerNotifications();
+    return triggerNotifications.map(({notification}) => {
       const {id = '', title = '', body = ''} = notification;
       const {kind, url, triggerAt} = notification.data as NotificationData;
       return {id, kind, triggerAt: Number(triggerAt), title, body, url};

@@ -13,7 +13,7 @@ export const useAccountSummary = (account: Account) => {
     today: state.today,
   }));
   const money: Money = {amount: account.balance, currency: account.currency};
-  const homeAmount = converter.convert(money, homeCurrency);
+  const homeAmount = converter.convertMoney(money, homeCurrency);
   return {
     homeMoney:
       homeAmount === null

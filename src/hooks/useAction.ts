@@ -24,7 +24,7 @@ const runWithFeedback = async (
   onError?: ErrorHandler,
 ): Promise<boolean> => {
   const {services, store} = runtime;
-  const before = store.getState();
+  const previousState = store.getState();
   let feedback: ActionFeedback | void;
   try {
     feedback = await action();
@@ -32,7 +32,10 @@ const runWithFeedback = async (
     if (onError) {
       onError(error);
     } else {
-      showToast({message: describeError(error, before.today), isError: true});
+      showToast({
+        message: describeError(error, previousState.today),
+        isError: true,
+      });
     }
     return false;
   }
@@ -43,7 +46,7 @@ const runWithFeedback = async (
       detail:
         detail ??
         describeChange(
-          before,
+          previousState,
           store.getState(),
           services.getNow(),
           services.decimalMark,

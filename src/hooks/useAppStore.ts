@@ -10,11 +10,11 @@ import {useRuntime} from './useRuntime';
  * same however many screens are mounted.
  */
 export const useAppStore = <Selection>(
-  select: (state: AppState) => Selection,
+  selector: (state: AppState) => Selection,
 ): Selection => {
   const {store} = useRuntime();
   const navigation = use(NavigationContext);
-  const selectStable = useShallow(select);
+  const stableSelector = useShallow(selector);
 
   const subscribeWhileFocused = useCallback(
     (onChange: () => void) => {
@@ -32,6 +32,6 @@ export const useAppStore = <Selection>(
     [navigation, store],
   );
   return useSyncExternalStore(subscribeWhileFocused, () =>
-    selectStable(store.getState()),
+    stableSelector(store.getState()),
   );
 };

@@ -19,11 +19,11 @@ export const useConvertedAmountText = (
     day,
     day,
   );
-  const parsed = parseMoney(amountText, currency, decimalMark);
+  const parsedAmount = parseMoney(amountText, currency, decimalMark);
   const amount =
-    parsed.isValid && currency !== targetCurrency
-      ? converter?.convert(
-          {amount: parsed.amount, currency},
+    parsedAmount.isValid && currency !== targetCurrency
+      ? converter?.convertMoney(
+          {amount: parsedAmount.amount, currency},
           targetCurrency,
           day,
         )

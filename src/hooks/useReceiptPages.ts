@@ -6,7 +6,7 @@ import {
 } from '@db/queries/receiptList';
 import {useLiveQuery} from './useLiveQuery';
 
-/** A searchable list of receipts that grows by a page on each `loadMore`. */
+/** A searchable list of receipts that grows by a page on each `loadNextPage`. */
 export const useReceiptPages = (scope: ReceiptFilter['scope']) => {
   const [{searchText, rowCount}, setRequest] = useState({
     searchText: '',
@@ -18,7 +18,7 @@ export const useReceiptPages = (scope: ReceiptFilter['scope']) => {
     searchText,
     setSearchText: (nextText: string) =>
       setRequest({searchText: nextText, rowCount: RECEIPT_PAGE_SIZE}),
-    loadMore: () => {
+    loadNextPage: () => {
       if (query.data?.hasMore) {
         const loadedCount = query.data.receipts.length;
         setRequest({searchText, rowCount: loadedCount + RECEIPT_PAGE_SIZE});

@@ -19,14 +19,14 @@ interface Figures extends LensContext {
 
 /** Names the figure that a save changed: the runway if it moved, else a balance. */
 export const describeChange = (
-  before: Figures,
-  after: Figures,
+  previousState: Figures,
+  nextState: Figures,
   now: number,
   decimalMark: DecimalMark,
 ): string | undefined => {
-  const daysAfter = getRunwayDays(after.runway, now);
+  const daysAfter = getRunwayDays(nextState.runway, now);
   const textBefore = formatRunwayNumber(
-    getRunwayDays(before.runway, now),
+    getRunwayDays(previousState.runway, now),
     decimalMark,
   );
   if (textBefore !== formatRunwayNumber(daysAfter, decimalMark)) {
@@ -38,15 +38,17 @@ export const describeChange = (
 
   const formatAmount = (money: Money) =>
     formatMoney(
-      convertToLens(money, getActiveLens(after), after.converter),
+      convertToLens(money, getActiveLens(nextState), nextState.converter),
       decimalMark,
     );
-  for (const {id, name, balance} of after.accounts) {
-    const previous = before.accounts.find(account => account.id === id);
-    if (previous && previous.balance !== balance) {
+  for (const {id, name, balance} of nextState.accounts) {
+    const previousAccount = previousState.accounts.find(
+      account => account.id === id,
+    );
+    if (previousAccount && previousAccount.balance !== balance) {
       return strings.common.accountBalance(
         name,
-        describeBalance(previous, balance, formatAmount),
+        describeBalance(previousAccount, balance, formatAmount),
       );
     }
   }

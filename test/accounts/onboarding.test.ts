@@ -4,7 +4,7 @@ import {completeOnboarding} from '@actions/onboarding';
 import {createTestRuntime} from '../support/testRuntime';
 import {getFormErrors} from './getFormErrors';
 
-const VALUES = {
+const FORM_VALUES = {
   homeCurrency: 'GBP',
   cadence: 'week',
   name: 'Bank',
@@ -21,7 +21,7 @@ let runtime;
 
 const submitOnboarding = async (changes = {}) => {
   const {data} = parseFormValues(runtime, createOnboardingSchema, {
-    ...VALUES,
+    ...FORM_VALUES,
     ...changes,
   });
   await completeOnboarding(runtime, data);
@@ -71,7 +71,7 @@ test('the shortcut’s fields are ignored while it is off', async () => {
 });
 
 test('the earlier date must precede today', () => {
-  const values = {...VALUES, earlierDate: '2027-03-31'};
+  const values = {...FORM_VALUES, earlierDate: '2027-03-31'};
 
   expect(getFormErrors(runtime, createOnboardingSchema, values)).toEqual({
     earlierDate: 'Choose a day before today.',

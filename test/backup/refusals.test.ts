@@ -8,13 +8,13 @@ import {
   restoreContent,
 } from './support';
 
-const withEdit = edit => text => editBackup(text, edit);
-const withValue = (tableName, columnName, value) =>
-  withEdit(({setFirstRowValue}) =>
+const createEdit = edit => text => editBackup(text, edit);
+const createValueEdit = (tableName, columnName, value) =>
+  createEdit(({setFirstRowValue}) =>
     setFirstRowValue(tableName, columnName, value),
   );
-const withFile = (path, data = 'AAAA') =>
-  withEdit(({records}) => records.push({type: 'file', path, data}));
+const createFileEdit = (path, data = 'AAAA') =>
+  createEdit(({records}) => records.push({type: 'file', path, data}));
 
 let backupText;
 let runtime;
@@ -44,35 +44,47 @@ test.each([
     'truncated',
     text => text.replace(/.*\n$/, ''),
   ],
-  ['a newer format', 'newer', withEdit(({header}) => header.formatVersion++)],
-  ['a newer schema', 'newer', withEdit(({header}) => header.schemaVersion++)],
+  ['a newer format', 'newer', createEdit(({header}) => header.formatVersion++)],
+  ['a newer schema', 'newer', createEdit(({header}) => header.schemaVersion++)],
   ['an edited name', 'damaged', text => text.replace('"Bank"', '"Tank"')],
-  ['missing rows', 'damaged', withEdit(({records}) => records[0].rows.pop())],
+  ['missing rows', 'damaged', createEdit(({records}) => records[0].rows.pop())],
   [
     'a row with a missing value',
     'damaged',
-    withEdit(({records}) => records[0].rows[0].pop()),
+    createEdit(({records}) => records[0].rows[0].pop()),
   ],
-  ['text as an amount', 'damaged', withValue('lines', 'amount', 'many')],
-  ['an unknown currency', 'damaged', withValue('accounts', 'currency', 'ZZZ')],
-  ['a malformed date', 'damaged', withValue('lines', 'date', '1.3.2027')],
-  ['a null name', 'damaged', withValue('accounts', 'name', null)],
+  ['text as an amount', 'damaged', createValueEdit('lines', 'amount', 'many')],
+  [
+    'an unknown currency',
+    'damaged',
+    createValueEdit('accounts', 'currency', 'ZZZ'),
+  ],
+  ['a malformed date', 'damaged', createValueEdit('lines', 'date', '1.3.2027')],
+  ['a null name', 'damaged', createValueEdit('accounts', 'name', null)],
   [
     'a broken reference',
     'damaged',
-    withValue('named_parts', 'categoryId', 'unknown'),
+    createValueEdit('named_parts', 'categoryId', 'unknown'),
   ],
-  ['a file that is not base64', 'damaged', withFile('receipts/a.jpg', '%%%')],
+  [
+    'a file that is not base64',
+    'damaged',
+    createFileEdit('receipts/a.jpg', '%%%'),
+  ],
   [
     'a line over the length limit',
     'damaged',
-    withFile('receipts/a.jpg', 'A'.repeat(8_400_000)),
+    createFileEdit('receipts/a.jpg', 'A'.repeat(8_400_000)),
   ],
-  ['an unbalanced transaction', 'unbalanced', withValue('lines', 'amount', 1)],
+  [
+    'an unbalanced transaction',
+    'unbalanced',
+    createValueEdit('lines', 'amount', 1),
+  ],
   [
     'an account without an opening',
     'unbalanced',
-    withEdit(({records}) =>
+    createEdit(({records}) =>
       records
         .find(({table}) => table === 'lines')
         .rows.forEach(row => row.fill(null, -1)),
@@ -81,47 +93,51 @@ test.each([
   [
     'an account in another currency than its lines',
     'unbalanced',
-    withValue('accounts', 'currency', 'USD'),
+    createValueEdit('accounts', 'currency', 'USD'),
   ],
   [
     'an unknown table',
     'unknownSchema',
-    withEdit(({header, getTable}) =>
+    createEdit(({header, getTable}) =>
       header.tables.push({...getTable('loans'), name: 'pets'}),
     ),
   ],
   [
     'an unknown column',
     'unknownSchema',
-    withEdit(({getTable}) =>
+    createEdit(({getTable}) =>
       getTable('loans').columns.push({name: 'colour', type: 'TEXT'}),
     ),
   ],
   [
     'rows of an undeclared table',
     'unknownSchema',
-    withEdit(({records}) =>
+    createEdit(({records}) =>
       records.push({type: 'rows', table: 'account_balances', rows: [['a', 1]]}),
     ),
   ],
   [
     'a table name that is not an identifier',
     'damaged',
-    withEdit(({getTable}) =>
+    createEdit(({getTable}) =>
       Object.assign(getTable('loans'), {name: 'loans; --'}),
     ),
   ],
   [
     'a file in a parent directory',
     'unsafePath',
-    withFile('receipts/../../a.jpg'),
+    createFileEdit('receipts/../../a.jpg'),
   ],
-  ['a file with an absolute path', 'unsafePath', withFile('/receipts/a.jpg')],
-  ['a file outside the receipts', 'unsafePath', withFile('cache/a.jpg')],
+  [
+    'a file with an absolute path',
+    'unsafePath',
+    createFileEdit('/receipts/a.jpg'),
+  ],
+  ['a file outside the receipts', 'unsafePath', createFileEdit('cache/a.jpg')],
   [
     'a row with a path in a parent directory',
     'unsafePath',
-    withValue('receipts', 'imagePath', '../a.jpg'),
+    createValueEdit('receipts', 'imagePath', '../a.jpg'),
   ],
 ])('refuses %s as %s and changes nothing', async (_, code, createContent) => {
   await expect(

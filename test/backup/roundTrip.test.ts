@@ -61,8 +61,10 @@ describe('restore', () => {
         note,
       })),
     );
-    const restored = await restoreOnNewPhone(await createBackupText(runtime));
-    expect(await readStoredState(restored)).toEqual(
+    const restoredRuntime = await restoreOnNewPhone(
+      await createBackupText(runtime),
+    );
+    expect(await readStoredState(restoredRuntime)).toEqual(
       await readStoredState(runtime),
     );
   });
@@ -74,10 +76,10 @@ describe('restore', () => {
     ['blank lines at the end', text => `${text}\n\n`],
   ])('accepts a file with %s', async (_, transformText) => {
     const runtime = await createSmallRuntime();
-    const restored = await restoreOnNewPhone(
+    const restoredRuntime = await restoreOnNewPhone(
       transformText(await createBackupText(runtime)),
     );
-    expect(await readStoredState(restored)).toEqual(
+    expect(await readStoredState(restoredRuntime)).toEqual(
       await readStoredState(runtime),
     );
   });
@@ -93,9 +95,11 @@ describe('restore', () => {
 
   test('reloads the store', async () => {
     const source = await createSmallRuntime({home: 'USD'});
-    const restored = await restoreOnNewPhone(await createBackupText(source));
+    const restoredRuntime = await restoreOnNewPhone(
+      await createBackupText(source),
+    );
     const {accounts, pathProgress} = source.store.getState();
-    expect(restored.store.getState()).toMatchObject({
+    expect(restoredRuntime.store.getState()).toMatchObject({
       accounts,
       pathProgress,
       settings: {homeCurrency: 'USD', lastBackupAt: source.services.getNow()},
@@ -103,12 +107,12 @@ describe('restore', () => {
   });
 
   test('reschedules the reminders', async () => {
-    const restored = await restoreOnNewPhone(
+    const restoredRuntime = await restoreOnNewPhone(
       await createBackupText(await createSmallRuntime()),
     );
-    expect(await restored.services.notifier.listScheduled()).toContainEqual(
-      expect.objectContaining({kind: 'warranty'}),
-    );
+    expect(
+      await restoredRuntime.services.notifier.listScheduled(),
+    ).toContainEqual(expect.objectContaining({kind: 'warranty'}));
   });
 
   test('changes nothing when it is cancelled', async () => {
@@ -129,8 +133,10 @@ describe('backup', () => {
   test('keeps a receipt whose file is missing', async () => {
     const runtime = await createSmallRuntime();
     await runtime.services.files.deletePath('receipts');
-    const restored = await restoreOnNewPhone(await createBackupText(runtime));
-    expect(await readStoredState(restored)).toEqual(
+    const restoredRuntime = await restoreOnNewPhone(
+      await createBackupText(runtime),
+    );
+    expect(await readStoredState(restoredRuntime)).toEqual(
       await readStoredState(runtime),
     );
   });

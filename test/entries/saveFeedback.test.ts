@@ -18,14 +18,14 @@ test.each([
       balance,
       date: '2027-03-31',
     });
-    const before = store.getState();
+    const previousState = store.getState();
 
     await addEntries(runtime, [
       {kind, accountId, amount: 4500, date: '2027-03-31'},
     ]);
 
     expect(
-      describeChange(before, store.getState(), services.getNow(), '.'),
+      describeChange(previousState, store.getState(), services.getNow(), '.'),
     ).toBe(expected);
   },
 );

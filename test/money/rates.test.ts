@@ -14,7 +14,7 @@ let fetchRates;
 const convertOneEuro = currency =>
   runtime.store
     .getState()
-    .converter.convert({amount: 100, currency: 'EUR'}, currency);
+    .converter.convertMoney({amount: 100, currency: 'EUR'}, currency);
 
 beforeEach(async () => {
   fetchRates = jest.fn(async () => FEED);

@@ -55,9 +55,9 @@ test.each([
 });
 
 test('counts a whole case when the price pays for it', () => {
-  const paid = {price: 14, currency: 'EUR'};
+  const piecePrice = {price: 14, currency: 'EUR'};
 
-  expect(parsePackSize('Pivo 20x0,5l', paid).size).toBe(10);
+  expect(parsePackSize('Pivo 20x0,5l', piecePrice).size).toBe(10);
 });
 
 test.each([

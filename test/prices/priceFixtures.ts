@@ -24,14 +24,14 @@ export const addReceipt = async (
   {shop = 'Lipa', date = TODAY, time = '10:00', currency = 'EUR'} = {},
 ) => {
   const receiptId = services.createId();
-  const prepared = await prepareShop(
+  const preparedShop = await prepareShop(
     database,
     {country: 'ME', name: shop, taxId: null, city: null},
     services.createId(),
   );
-  const purchase = {shopId: prepared.shop.id, date, time, currency};
+  const purchase = {shopId: preparedShop.shop.id, date, time, currency};
   await database.batch([
-    ...prepared.statements,
+    ...preparedShop.statements,
     ...buildInserts('receipts', [
       {
         ...purchase,

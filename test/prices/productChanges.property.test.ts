@@ -13,20 +13,20 @@ import {ValidationError} from '@domain/ValidationError';
 import {createTestRuntime} from '../support/testRuntime';
 import {addReceipt, createItem, TODAY} from './priceFixtures';
 
-const NAMES = ['Sir 200g', 'Sir 500g', 'Gauda 250g', 'Edamer 1kg'];
-const productId = fc.integer({min: 1, max: NAMES.length});
+const PRODUCT_NAMES = ['Sir 200g', 'Sir 500g', 'Gauda 250g', 'Edamer 1kg'];
+const productId = fc.integer({min: 1, max: PRODUCT_NAMES.length});
 const date = fc
   .integer({min: -20, max: 0})
   .map(offset => addDays(TODAY, offset));
 const item = fc
   .tuple(
-    fc.constantFrom(...NAMES),
+    fc.constantFrom(...PRODUCT_NAMES),
     fc.integer({min: -1, max: 9}),
     fc.integer({min: 1, max: 3}),
     fc.constantFrom('pcs', 'pcs', 'kg'),
   )
   .map(fields => createItem(...fields));
-const measure = fc.constantFrom(
+const measureArbitrary = fc.constantFrom(
   {unit: 'kg', packSize: 0.4},
   {unit: 'kg', packSize: 2},
   {unit: 'pcs', packSize: null},
@@ -62,7 +62,11 @@ const command = fc.oneof(
   createCommand(
     'edit',
     productId,
-    measure.map(value => ({name: 'Sir', categoryId: null, measure: value})),
+    measureArbitrary.map(value => ({
+      name: 'Sir',
+      categoryId: null,
+      measure: value,
+    })),
   ),
   createCommand(
     'addPrice',
@@ -87,7 +91,7 @@ const checkAfterCommands = checkDatabase =>
         const runtime = await createTestRuntime();
         await addReceipt(
           runtime,
-          NAMES.map(name => createItem(name, 1)),
+          PRODUCT_NAMES.map(name => createItem(name, 1)),
         );
         for (const [name, ...args] of commands) {
           await ACTIONS[name](runtime, ...args).catch(ignoreRefusal);

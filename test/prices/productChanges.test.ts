@@ -16,14 +16,14 @@ import {
 
 let runtime;
 
-const mergeByName = async (sourceName, targetName) =>
+const mergeProductsByName = async (sourceName, targetName) =>
   mergeProducts(
     runtime,
     await getProductId(runtime, sourceName),
     await getProductId(runtime, targetName),
   );
 
-const editByName = async (name, edit) =>
+const editProductByName = async (name, edit) =>
   editProduct(runtime, await getProductId(runtime, name), {
     name,
     categoryId: null,
@@ -44,7 +44,7 @@ beforeEach(async () => {
 });
 
 test('a merge compares the shops by price per kilo', async () => {
-  await mergeByName('Kafa mlj. 500g', 'Kafa 250g');
+  await mergeProductsByName('Kafa mlj. 500g', 'Kafa 250g');
 
   expect((await getDetail(runtime, 'Kafa 250g')).shopPrices).toMatchObject([
     {shopName: 'Bor', latestPrice: 10},
@@ -53,7 +53,7 @@ test('a merge compares the shops by price per kilo', async () => {
 });
 
 test('a merge applies to later scans', async () => {
-  await mergeByName('Kafa mlj. 500g', 'Kafa 250g');
+  await mergeProductsByName('Kafa mlj. 500g', 'Kafa 250g');
 
   await addReceipt(runtime, [createItem('KAFA MLJ. 500G', 6)]);
 
@@ -64,7 +64,7 @@ test('undoing a merge restores the target, its tracking included', async () => {
   const sourceId = await getProductId(runtime, 'Kafa mlj. 500g');
   await trackProduct(runtime, sourceId);
   const expected = await getDetail(runtime, 'Kafa 250g');
-  await mergeByName('Kafa mlj. 500g', 'Kafa 250g');
+  await mergeProductsByName('Kafa mlj. 500g', 'Kafa 250g');
 
   await separateProduct(runtime, sourceId);
 
@@ -72,19 +72,21 @@ test('undoing a merge restores the target, its tracking included', async () => {
 });
 
 test('refuses to merge products with different units', async () => {
-  await expect(mergeByName('Keks', 'Kafa 250g')).rejects.toThrow('same unit');
+  await expect(mergeProductsByName('Keks', 'Kafa 250g')).rejects.toThrow(
+    'same unit',
+  );
 });
 
 test('refuses a new unit for a product with merged names', async () => {
-  await mergeByName('Kafa mlj. 500g', 'Kafa 250g');
+  await mergeProductsByName('Kafa mlj. 500g', 'Kafa 250g');
 
   await expect(
-    editByName('Kafa 250g', {measure: {unit: 'l', packSize: 1}}),
+    editProductByName('Kafa 250g', {measure: {unit: 'l', packSize: 1}}),
   ).rejects.toThrow('Separate');
 });
 
 test('a renamed product still receives scans of its printed name', async () => {
-  await editByName('Keks', {name: 'Biscuits'});
+  await editProductByName('Keks', {name: 'Biscuits'});
 
   await addReceipt(runtime, [createItem('KEKS', 9)]);
 
@@ -94,7 +96,7 @@ test('a renamed product still receives scans of its printed name', async () => {
 });
 
 test('a pack size applies to past and later scans', async () => {
-  await editByName('Keks', {measure: {unit: 'kg', packSize: 0.25}});
+  await editProductByName('Keks', {measure: {unit: 'kg', packSize: 0.25}});
 
   await addReceipt(runtime, [createItem('Keks', 2)]);
 
@@ -108,7 +110,7 @@ test('a change of unit converts manual prices', async () => {
     shopName: '',
   });
 
-  await editByName('Keks', {measure: {unit: 'kg', packSize: 0.5}});
+  await editProductByName('Keks', {measure: {unit: 'kg', packSize: 0.5}});
 
   expect(await listPrices('Keks')).toEqual([4, 2]);
 });

@@ -77,11 +77,11 @@ it('sends the scan link from the assistant capability', () => {
 });
 
 it('requests only the permissions that it uses', () => {
-  const requested = manifest['uses-permission'].filter(
+  const requestedPermissions = manifest['uses-permission'].filter(
     ({node}) => node !== 'remove',
   );
 
-  expect(requested.map(({name}) => name)).toEqual([
+  expect(requestedPermissions.map(({name}) => name)).toEqual([
     'android.permission.CAMERA',
     'android.permission.INTERNET',
     'android.permission.POST_NOTIFICATIONS',

@@ -72,13 +72,13 @@ test('a photo of a saved receipt is refused as a duplicate', async () => {
 });
 
 test('a code does not replace details that the user saved first', async () => {
-  const saved = await getStoredReceipt(
+  const savedReceipt = await getStoredReceipt(
     await savePhotoReceipt(runtime, {total: 999}),
   );
 
-  await readCode(saved);
+  await readCode(savedReceipt);
 
-  expect(await getStoredReceipt(saved.id)).toEqual(saved);
+  expect(await getStoredReceipt(savedReceipt.id)).toEqual(savedReceipt);
 });
 
 test('typed details do not replace a code that was read first', async () => {

@@ -1,10 +1,10 @@
 /** Each returns whether the operation at `index` fails. */
 export const isSingleFault = (index, faultIndex) => index === faultIndex;
-const isLastingFault = (index, faultIndex) => index >= faultIndex;
+const isPersistentFault = (index, faultIndex) => index >= faultIndex;
 
 export const FAULT_MODES = [
   ['one operation fails', isSingleFault],
-  ['the disk stays full or the app is killed', isLastingFault],
+  ['the disk stays full or the app is killed', isPersistentFault],
 ];
 
 /** Returns a runtime whose batches, file and preference calls fail on demand. */

@@ -6,8 +6,8 @@ const getTolerance = (keys, expected) => {
   if (keys[0] === 'runwayDays') {
     return 0.05;
   }
-  const isFine = ['annualChange', 'quantity'].includes(keys.at(-1));
-  return (isFine ? 1e-6 : 0.006) + Math.abs(expected) * 1e-6;
+  const isHighPrecision = ['annualChange', 'quantity'].includes(keys.at(-1));
+  return (isHighPrecision ? 1e-6 : 0.006) + Math.abs(expected) * 1e-6;
 };
 
 const isRecord = value =>

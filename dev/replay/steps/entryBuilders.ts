@@ -52,7 +52,7 @@ const buildPayment = (runtime: Runtime, step: Step<'payment'>) => {
   const amount = createAmountField(currency, {decimalMark}).parse(step.amount);
   const interest = {amount: getDefaultInterest(loanAccount, amount), currency};
   const paidMoney = {
-    amount: converter.convert({amount, currency}, payer.currency) ?? 0,
+    amount: converter.convertMoney({amount, currency}, payer.currency) ?? 0,
     currency: payer.currency,
   };
   return submitForm(runtime, createPaymentSchema, {

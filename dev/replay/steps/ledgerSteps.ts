@@ -48,21 +48,21 @@ export const LEDGER_STEP_HANDLERS: StepHandlers<
 
   correct: async (context, step) => {
     const {runtime, entries} = context;
-    const labelled = getLabelledEntry(context, step.of);
+    const labelledEntry = getLabelledEntry(context, step.of);
     const correctedStep = {
-      ...labelled.step,
+      ...labelledEntry.step,
       amount: step.amount,
-      date: step.date ?? getStepDay(labelled.step),
+      date: step.date ?? getStepDay(labelledEntry.step),
       inBalance: false,
     };
-    labelled.transactionId = await correctEntry(
+    labelledEntry.transactionId = await correctEntry(
       runtime,
-      labelled.transactionId,
+      labelledEntry.transactionId,
       await buildEntry(runtime, correctedStep),
     );
-    labelled.step = correctedStep;
+    labelledEntry.step = correctedStep;
     if (step.id) {
-      entries.set(step.id, labelled);
+      entries.set(step.id, labelledEntry);
     }
   },
 

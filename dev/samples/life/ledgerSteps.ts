@@ -147,17 +147,17 @@ const createCheckInSteps = (
 /** Thirteen months of a freelancer paid in dollars. The steps are not sorted. */
 export const createLifeLedgerSteps = (now: number): Step[] => {
   const random = createSeededRandom(20270108);
-  const getLifeTime: GetTime = dayIndex =>
+  const getTimeAtDayIndex: GetTime = dayIndex =>
     getTimeDaysAgo(now, LIFE_DAY_COUNT - dayIndex);
   const steps = [
-    ...createOpeningSteps(getLifeTime(0)),
-    ...createIrregularSteps(getLifeTime),
+    ...createOpeningSteps(getTimeAtDayIndex(0)),
+    ...createIrregularSteps(getTimeAtDayIndex),
   ];
 
   let dollarBalance = 1500;
   for (let cycleIndex = 0; cycleIndex < CYCLE_COUNT; cycleIndex++) {
     const getTime: GetTime = dayIndex =>
-      getLifeTime(cycleIndex * CYCLE_DAYS + dayIndex);
+      getTimeAtDayIndex(cycleIndex * CYCLE_DAYS + dayIndex);
     const invoiceAmount = random.nextInteger(34, 50) * 50;
     dollarBalance += invoiceAmount - 1850 - random.nextInteger(20, 45);
     steps.push(

@@ -35,7 +35,7 @@ const createWriteOff = (
 
 const createSettlement = (
   {id, balance, currency, loan}: Account,
-  other: Account,
+  otherAccount: Account,
   otherAmount: number,
   {date, isInBalance}: ArchiveFormValues,
 ): Entry => {
@@ -44,14 +44,14 @@ const createSettlement = (
       kind: 'transfer',
       accountId: id,
       amount: balance,
-      targetAccountId: other.id,
+      targetAccountId: otherAccount.id,
       targetAmount: otherAmount,
       date,
       isInBalance,
     };
   }
   const repayment = {
-    accountId: other.id,
+    accountId: otherAccount.id,
     amount: otherAmount,
     targetAccountId: id,
     targetAmount: -balance,
@@ -64,7 +64,9 @@ const createSettlement = (
         kind: 'payment',
         isOneOff: true,
         foreignMoney:
-          currency === other.currency ? null : {amount: -balance, currency},
+          currency === otherAccount.currency
+            ? null
+            : {amount: -balance, currency},
       }
     : {...repayment, kind: 'transfer'};
 };
@@ -74,11 +76,11 @@ export const createArchiveSchema: FormSchemaFactory<
   ArchiveRequest
 > = (values, context) => {
   const account = getAccount(context.accounts, values.accountId);
-  const other = getAccount(context.accounts, values.otherAccountId);
+  const otherAccount = getAccount(context.accounts, values.otherAccountId);
   const hasOtherAmount =
     account.balance !== 0 &&
     values.isMoved &&
-    other.currency !== account.currency;
+    otherAccount.currency !== account.currency;
   return z
     .object({
       accountId: z.string(),
@@ -86,7 +88,7 @@ export const createArchiveSchema: FormSchemaFactory<
       isMoved: z.boolean(),
       otherAccountId: z.string(),
       otherAmount: hasOtherAmount
-        ? createAmountField(other.currency, context)
+        ? createAmountField(otherAccount.currency, context)
         : hiddenAmountField,
       isInBalance: z.boolean(),
       isOneOff: z.boolean(),
@@ -98,7 +100,7 @@ export const createArchiveSchema: FormSchemaFactory<
       const closingEntry = isMoved
         ? createSettlement(
             account,
-            other,
+            otherAccount,
             otherAmount ?? Math.abs(account.balance),
             values,
           )

@@ -25,12 +25,16 @@ export const createAmountField = (
     .string()
     .transform((text, refinement) => {
       const {decimals} = getCurrency(currency);
-      const parsed = parseMoney(text, currency, decimalMark);
-      if (parsed.isValid) {
-        return parsed.amount;
+      const parsedAmount = parseMoney(text, currency, decimalMark);
+      if (parsedAmount.isValid) {
+        return parsedAmount.amount;
       }
       refinement.addIssue(
-        messages.amount[parsed.errorCode]({currency, decimals, decimalMark}),
+        messages.amount[parsedAmount.errorCode]({
+          currency,
+          decimals,
+          decimalMark,
+        }),
       );
       return z.NEVER;
     })

@@ -41,8 +41,8 @@ const createSizeField = (sizeUnit: SizeUnit, {decimalMark}: FormContext) =>
     .string()
     .transform(text => {
       const decimals = sizeUnit === 'g' || sizeUnit === 'ml' ? 1 : 4;
-      const parsed = parseAmount(text, decimals, decimalMark);
-      return parsed.isValid ? parsed.amount / SIZE_SCALE : null;
+      const parsedSize = parseAmount(text, decimals, decimalMark);
+      return parsedSize.isValid ? parsedSize.amount / SIZE_SCALE : null;
     })
     .pipe(
       z

@@ -21,8 +21,10 @@ const parseRate = (text: string, decimalMark: DecimalMark) => {
   const decimals = parseAmount(text, LARGE_RATE_DECIMALS, decimalMark).isValid
     ? LARGE_RATE_DECIMALS
     : RATE_DECIMALS;
-  const parsed = parseAmount(text, decimals, decimalMark);
-  return parsed.isValid ? parsed.amount / 10 ** decimals : parsed.errorCode;
+  const parsedRate = parseAmount(text, decimals, decimalMark);
+  return parsedRate.isValid
+    ? parsedRate.amount / 10 ** decimals
+    : parsedRate.errorCode;
 };
 
 const createRateField = (decimalMark: DecimalMark) =>

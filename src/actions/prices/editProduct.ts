@@ -25,16 +25,16 @@ export const editProduct = (
       normalizedName: normalizeText(name),
       categoryId,
     });
-    const resized = {...product, ...measure};
-    const isSameUnit = resized.unit === product.unit;
-    if (isSameUnit && resized.packSize === product.packSize) {
+    const resizedProduct = {...product, ...measure};
+    const isSameUnit = resizedProduct.unit === product.unit;
+    if (isSameUnit && resizedProduct.packSize === product.packSize) {
       return [update];
     }
     if (!isSameUnit && mergedProducts.length > 0) {
       throw new ValidationError(strings.products.errors.mergedUnit);
     }
     const changes = [
-      {before: product, after: resized},
+      {before: product, after: resizedProduct},
       ...mergedProducts.map(merged => ({before: merged, after: merged})),
     ];
     return [update, ...(await prepareProductChanges(database, changes))];

@@ -36,12 +36,12 @@ export const addManualPrice = (
       taxId: null,
       city: null,
     };
-    const prepared = shopName
+    const preparedShop = shopName
       ? await prepareShop(database, shopDetails, services.createId())
       : null;
-    const shopId = prepared?.shop.id ?? null;
+    const shopId = preparedShop?.shop.id ?? null;
     return [
-      ...(prepared?.statements ?? []),
+      ...(preparedShop?.statements ?? []),
       ...(await prepareManualPriceInserts(database, {
         productId,
         shopId,

@@ -43,11 +43,12 @@ export const createTrackedProduct = async (
   const draft = draftProduct({name, unit, quantity: 1, lineTotal: 0}, currency);
   const productId = await commitWriteWithResult(runtime, async () => {
     const products = await queryProductsByIdentity(database, [draft], currency);
-    const stored = products.get(getIdentityKey(draft));
-    const id = stored?.rootId ?? (await queryMaxId(database, 'products')) + 1;
+    const storedProduct = products.get(getIdentityKey(draft));
+    const id =
+      storedProduct?.rootId ?? (await queryMaxId(database, 'products')) + 1;
     return {
       statements: [
-        ...(stored
+        ...(storedProduct
           ? []
           : buildInserts('products', [createProductRow(draft, id)])),
         buildUpdate('products', id, {isTracked: true}),

@@ -60,15 +60,19 @@ export const saveDraft = async (
   receiptId: string,
   resolved: ResolvedReceipt | null,
 ): Promise<void> => {
-  const previous = await writeReceipt(runtime, receiptId, async receipt => {
-    if (resolved && receipt.status !== 'saved') {
-      return prepareResolvedWrite(runtime, receipt, resolved);
-    }
-    return receipt.status === 'draft'
-      ? [buildStatusChange(receipt, {status: 'pending'})]
-      : [];
-  });
-  if (previous?.status === 'draft') {
+  const previousReceipt = await writeReceipt(
+    runtime,
+    receiptId,
+    async receipt => {
+      if (resolved && receipt.status !== 'saved') {
+        return prepareResolvedWrite(runtime, receipt, resolved);
+      }
+      return receipt.status === 'draft'
+        ? [buildStatusChange(receipt, {status: 'pending'})]
+        : [];
+    },
+  );
+  if (previousReceipt?.status === 'draft') {
     await recordActivity(runtime, 'receiptSaved');
   }
 };
@@ -78,11 +82,14 @@ export const discardDraft = async (
   runtime: Runtime,
   receiptId: string,
 ): Promise<void> => {
-  const previous = await writeReceipt(runtime, receiptId, async ({status}) =>
-    status === 'draft' ? [buildDelete('receipts', receiptId)] : [],
+  const previousReceipt = await writeReceipt(
+    runtime,
+    receiptId,
+    async ({status}) =>
+      status === 'draft' ? [buildDelete('receipts', receiptId)] : [],
   );
-  if (previous?.status === 'draft') {
-    await deleteUnusedFiles(runtime, listFilePaths(previous));
+  if (previousReceipt?.status === 'draft') {
+    await deleteUnusedFiles(runtime, listFilePaths(previousReceipt));
   }
 };
 

@@ -21,22 +21,26 @@ export const saveReceiptDetails = async (
   options: DuplicateOptions = {},
 ): Promise<void> => {
   const {database, services} = runtime;
-  const previous = await writeReceipt(runtime, receiptId, async receipt => {
-    // Its code was read while the form was open, and its prices depend on that.
-    if (receipt.fiscalId !== null) {
-      return [];
-    }
-    const {shop, statements} = await prepareShop(
-      database,
-      {country: receipt.country, name: shopName, taxId: null, city: null},
-      services.createId(),
-    );
-    const purchase = {...receipt, ...fields, shopName: shop.name};
-    await assertNewPurchase(database, purchase, options);
-    const columns = {...fields, ...SAVED_COLUMNS, shopId: shop.id};
-    return [...statements, buildStatusChange(receipt, columns)];
-  });
-  if (previous?.status === 'draft') {
+  const previousReceipt = await writeReceipt(
+    runtime,
+    receiptId,
+    async receipt => {
+      // Its code was read while the form was open, and its prices depend on that.
+      if (receipt.fiscalId !== null) {
+        return [];
+      }
+      const {shop, statements} = await prepareShop(
+        database,
+        {country: receipt.country, name: shopName, taxId: null, city: null},
+        services.createId(),
+      );
+      const purchase = {...receipt, ...fields, shopName: shop.name};
+      await assertNewPurchase(database, purchase, options);
+      const columns = {...fields, ...SAVED_COLUMNS, shopId: shop.id};
+      return [...statements, buildStatusChange(receipt, columns)];
+    },
+  );
+  if (previousReceipt?.status === 'draft') {
     await recordActivity(runtime, 'receiptSaved');
   }
 };
@@ -47,12 +51,12 @@ export const attachPhoto = async (
   receiptId: string,
   uri: string,
 ): Promise<void> => {
-  const previous = await writeReceipt(runtime, receiptId, async () => {
+  const previousReceipt = await writeReceipt(runtime, receiptId, async () => {
     const columns = await importReceiptFile(runtime, {source: 'photo', uri});
     return [buildUpdate('receipts', receiptId, columns)];
   });
-  if (previous?.imagePath) {
-    await deleteUnusedFiles(runtime, [previous.imagePath]);
+  if (previousReceipt?.imagePath) {
+    await deleteUnusedFiles(runtime, [previousReceipt.imagePath]);
   }
 };
 
@@ -84,7 +88,7 @@ export const deleteReceipt = async (
   {reversesExpense = false} = {},
 ): Promise<void> => {
   const {database} = runtime;
-  const previous = await writeReceipt(runtime, receiptId, async () => {
+  const previousReceipt = await writeReceipt(runtime, receiptId, async () => {
     const expense = reversesExpense
       ? await queryReceiptExpense(database, receiptId)
       : null;
@@ -99,5 +103,8 @@ export const deleteReceipt = async (
       buildDelete('receipts', receiptId),
     ];
   });
-  await deleteUnusedFiles(runtime, previous ? listFilePaths(previous) : []);
+  await deleteUnusedFiles(
+    runtime,
+    previousReceipt ? listFilePaths(previousReceipt) : [],
+  );
 };

@@ -33,16 +33,20 @@ const storeFailure = async (
   {runtime, receiptId}: Lookup,
   failure: LookupFailure,
 ): Promise<null> => {
-  const previous = await writeReceipt(runtime, receiptId, async receipt => {
-    if (receipt.status === 'draft' && !isTemporaryFailure(failure)) {
-      throw new ScanRefusedError(failure);
-    }
-    const now = runtime.services.getNow();
-    return canLookUp(receipt)
-      ? [buildStatusChange(receipt, getFailureFields(receipt, failure, now))]
-      : [];
-  });
-  if (previous?.status === 'draft') {
+  const previousReceipt = await writeReceipt(
+    runtime,
+    receiptId,
+    async receipt => {
+      if (receipt.status === 'draft' && !isTemporaryFailure(failure)) {
+        throw new ScanRefusedError(failure);
+      }
+      const now = runtime.services.getNow();
+      return canLookUp(receipt)
+        ? [buildStatusChange(receipt, getFailureFields(receipt, failure, now))]
+        : [];
+    },
+  );
+  if (previousReceipt?.status === 'draft') {
     await recordActivity(runtime, 'receiptSaved');
   }
   return null;
@@ -85,18 +89,26 @@ const storePdfLink = (
 
 const storeReply = async (lookup: Lookup, resolved: ResolvedReceipt) => {
   const {runtime, receiptId} = lookup;
-  const previous = await writeReceipt(runtime, receiptId, async receipt => {
-    if (receipt.status === 'draft') {
-      // A new shop's name is known only now, and may match a photo receipt's.
-      const shopName = receipt.shopName ?? resolved.shop.name;
-      await assertNewPurchase(runtime.database, {...receipt, shopName}, lookup);
-      return [];
-    }
-    return canLookUp(receipt)
-      ? prepareResolvedWrite(runtime, receipt, resolved)
-      : [];
-  });
-  return previous?.status === 'draft' ? resolved : null;
+  const previousReceipt = await writeReceipt(
+    runtime,
+    receiptId,
+    async receipt => {
+      if (receipt.status === 'draft') {
+        // A new shop's name is known only now, and may match a photo receipt's.
+        const shopName = receipt.shopName ?? resolved.shop.name;
+        await assertNewPurchase(
+          runtime.database,
+          {...receipt, shopName},
+          lookup,
+        );
+        return [];
+      }
+      return canLookUp(receipt)
+        ? prepareResolvedWrite(runtime, receipt, resolved)
+        : [];
+    },
+  );
+  return previousReceipt?.status === 'draft' ? resolved : null;
 };
 
 const runLookup = async (lookup: Lookup): Promise<ResolvedReceipt | null> => {

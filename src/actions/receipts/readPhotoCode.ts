@@ -35,21 +35,25 @@ export const readPhotoCode = async (
   options: DuplicateOptions = {},
 ): Promise<void> => {
   const link = await fetchPhotoLink(runtime, imagePath);
-  const previous = await writeReceipt(runtime, receiptId, async receipt => {
-    // The user saved the short form during the upload.
-    if (receipt.total !== null) {
-      return [];
-    }
-    const {database} = runtime;
-    const columns = await prepareLinkColumns(
-      database,
-      receiptId,
-      link,
-      options,
-    );
-    return [buildStatusChange(receipt, {...columns, status: 'pending'})];
-  });
-  if (previous?.status === 'draft') {
+  const previousReceipt = await writeReceipt(
+    runtime,
+    receiptId,
+    async receipt => {
+      // The user saved the short form during the upload.
+      if (receipt.total !== null) {
+        return [];
+      }
+      const {database} = runtime;
+      const columns = await prepareLinkColumns(
+        database,
+        receiptId,
+        link,
+        options,
+      );
+      return [buildStatusChange(receipt, {...columns, status: 'pending'})];
+    },
+  );
+  if (previousReceipt?.status === 'draft') {
     await recordActivity(runtime, 'receiptSaved');
   }
   // The receipt is saved as pending, so a failed lookup is retried later.

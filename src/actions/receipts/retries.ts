@@ -26,5 +26,5 @@ export const retryDueReceipts = (runtime: Runtime): Promise<void> =>
   );
 
 /** Ignores the back-off, because the lost connection was the likely cause. */
-export const retryUnreachedReceipts = (runtime: Runtime): Promise<void> =>
+export const retryReceiptsOnReconnect = (runtime: Runtime): Promise<void> =>
   retryReceipts(runtime, ({lookupFailure}) => lookupFailure === 'unavailable');

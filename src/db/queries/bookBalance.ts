@@ -22,10 +22,10 @@ export const queryBookBalance = async (
   date: Day,
   correctedId: number | null,
 ): Promise<BookBalance | null> => {
-  const corrected =
+  const correctedStatement =
     correctedId === null ? null : await queryStatement(database, correctedId);
-  const keepsPosition = corrected?.date === date;
-  const previous = await queryFirstRow<SortKey>(
+  const keepsPosition = correctedStatement?.date === date;
+  const previousStatement = await queryFirstRow<SortKey>(
     database,
     `SELECT date, position FROM statements
      WHERE accountId = ? AND transactionId != ?
@@ -36,23 +36,24 @@ export const queryBookBalance = async (
       correctedId ?? 0,
       date,
       date,
-      keepsPosition ? corrected.position : Number.MAX_SAFE_INTEGER,
+      keepsPosition ? correctedStatement.position : Number.MAX_SAFE_INTEGER,
     ],
   );
-  if (!previous) {
+  if (!previousStatement) {
     return null;
   }
   const storedBalance = keepsPosition
-    ? corrected.statedBalance
+    ? correctedStatement.statedBalance
     : await queryClosingBalance(database, account, date);
   // A statement after the corrected one would absorb its withdrawn difference.
   const includesCorrected =
-    corrected !== null &&
-    corrected.date <= date &&
-    compareSortKeys(previous, corrected) < 0;
+    correctedStatement !== null &&
+    correctedStatement.date <= date &&
+    compareSortKeys(previousStatement, correctedStatement) < 0;
   return {
-    balance: storedBalance - (includesCorrected ? corrected.difference : 0),
-    previousStatementDay: previous.date,
+    balance:
+      storedBalance - (includesCorrected ? correctedStatement.difference : 0),
+    previousStatementDay: previousStatement.date,
   };
 };
 

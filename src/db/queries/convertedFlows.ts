@@ -39,10 +39,10 @@ export const queryConvertedFlows = async <Flow extends DatedMoney>(
   currency: string,
   lensConverter?: Converter,
 ): Promise<ConvertedFlows<Flow>> => {
-  const {convert} =
+  const {convertMoney} =
     lensConverter ?? (await queryFlowConverter(database, flows, currency));
   const convertedFlows = flows.map(flow => {
-    const amount = convert(flow, currency, flow.date);
+    const amount = convertMoney(flow, currency, flow.date);
     return {
       ...flow,
       convertedMoney: amount === null ? null : {amount, currency},

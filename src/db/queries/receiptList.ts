@@ -39,7 +39,7 @@ const queryListedReceipts = (
   const words = normalizeText(searchText)
     .split(' ', MAX_SEARCH_WORD_COUNT)
     .filter(word => word !== '');
-  const anyWord = words.map(() => PRODUCT_HAS_WORD).join(' OR ');
+  const wordCondition = words.map(() => PRODUCT_HAS_WORD).join(' OR ');
   const conditions = [
     "status <> 'draft'",
     SCOPE_CONDITIONS[scope],
@@ -49,7 +49,7 @@ const queryListedReceipts = (
   return database.query(
     `SELECT receipts.id AS id, status, source, sellerTaxId, shopId,
       shops.name AS shopName, date, time, total, currency, warrantyUntil,
-      (${anyWord ? selectMatchingItem(anyWord) : 'NULL'}) AS matchedProduct
+      (${wordCondition ? selectMatchingItem(wordCondition) : 'NULL'}) AS matchedProduct
     FROM ${RECEIPTS_WITH_SHOPS} WHERE ${conditions.join(' AND ')}
     ORDER BY date DESC, time DESC LIMIT CAST(? AS INTEGER)`,
     [

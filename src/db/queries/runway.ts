@@ -52,7 +52,7 @@ export const queryRunwaySeries = async (
     ? storedHistories.map(history => applyPlanToHistory(history, plan))
     : storedHistories;
   const firstDays = histories.map(({dailyTotals}) => dailyTotals[0]?.date);
-  const {convert} = await queryConverter(
+  const {convertMoney} = await queryConverter(
     database,
     [homeCurrency, ...accounts.map(({currency}) => currency)],
     findEarliestDay([firstDay, ...firstDays])!,
@@ -63,7 +63,7 @@ export const queryRunwaySeries = async (
     return createAccountSeries(history, (amount, day) =>
       currency === homeCurrency
         ? amount
-        : convert({amount, currency}, homeCurrency, day)!,
+        : convertMoney({amount, currency}, homeCurrency, day)!,
     );
   });
 };

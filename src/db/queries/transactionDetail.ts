@@ -84,14 +84,14 @@ export const queryTransactionDetail = async (
   const {lines} = await queryHistoryPage(database, {
     transactionIds: [id, ...linkedIds.map(link => link.transactionId)],
   });
-  const getLinesOf = (transactionId: number) =>
+  const getTransactionLines = (transactionId: number) =>
     lines
       .filter(line => line.transactionId === transactionId)
       .sort((left, right) => left.id - right.id);
-  const accountLines = getLinesOf(id);
+  const accountLines = getTransactionLines(id);
   const primaryLine = accountLines[0]!;
   const links = linkedIds.map(({relation, transactionId}) => {
-    const sides = getLinesOf(transactionId);
+    const sides = getTransactionLines(transactionId);
     const ownSide = sides.find(
       line => line.accountId === primaryLine.accountId,
     );

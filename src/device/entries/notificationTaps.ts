@@ -27,8 +27,8 @@ export const watchNotificationTaps: EntrySource = emitUrl => {
   notifee.onBackgroundEvent(handleEvent);
   return {
     readLaunch: async () => {
-      const launch = await notifee.getInitialNotification();
-      handleTap(launch?.notification);
+      const initialNotification = await notifee.getInitialNotification();
+      handleTap(initialNotification?.notification);
     },
   };
 };

@@ -36,13 +36,13 @@ export const downsamplePoints = (
 ): TimePoint[] => {
   const keptPoints = new Set([points[0], points.at(-1)]);
   for (let index = 0; index < points.length; index += bucketSize) {
-    let lowest = points[index]!;
-    let highest = lowest;
+    let minPoint = points[index]!;
+    let maxPoint = minPoint;
     for (const point of points.slice(index, index + bucketSize)) {
-      lowest = point.value < lowest.value ? point : lowest;
-      highest = point.value >= highest.value ? point : highest;
+      minPoint = point.value < minPoint.value ? point : minPoint;
+      maxPoint = point.value >= maxPoint.value ? point : maxPoint;
     }
-    keptPoints.add(lowest).add(highest);
+    keptPoints.add(minPoint).add(maxPoint);
   }
   return points.filter(point => keptPoints.has(point));
 };

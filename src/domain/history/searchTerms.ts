@@ -25,8 +25,8 @@ export const getAmountRanges = (
   const text = term.replace(SIGNS_AND_CURRENCY_SYMBOLS, '');
   const typedDigits = Number(text.replace(/\D/g, ''));
   const amounts = DECIMAL_MARKS.flatMap(decimalMark => {
-    const parsed = parseAmount(text, decimals, decimalMark);
-    return parsed.isValid ? parsed.amount : [];
+    const parsedAmount = parseAmount(text, decimals, decimalMark);
+    return parsedAmount.isValid ? parsedAmount.amount : [];
   });
   return [...new Set(amounts)].map(amount => {
     const lastDigitValue = amount === 0 ? 1 : amount / typedDigits;

@@ -23,7 +23,7 @@ export const calculateDebtTotals = (
   ) =>
     sumBy(accounts, debt => {
       const money = {amount: getAmount(debt), currency: debt.currency};
-      return converter.convert(money, homeCurrency) ?? 0;
+      return converter.convertMoney(money, homeCurrency) ?? 0;
     });
   const loans = debts.filter(isLoan);
   return {

@@ -27,7 +27,7 @@ export const getQuote = (
   base: string,
   currency: string,
 ): RateQuote | null => {
-  const amount = converter.convert(
+  const amount = converter.convertMoney(
     {amount: getMinorUnitsPerMajor(base), currency: base},
     currency,
   );

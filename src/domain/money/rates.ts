@@ -27,7 +27,7 @@ export interface Converter {
    * Uses the last rate on or before `day`, else the earliest; with no `day`,
    * the latest.
    */
-  convert(money: Money, targetCurrency: string, day?: Day): number | null;
+  convertMoney(money: Money, targetCurrency: string, day?: Day): number | null;
   /** Follows `base` references to a currency that has no rate of its own. */
   resolveRate(currency: string, day?: Day): Pick<Rate, 'base' | 'rate'>;
 }
@@ -38,18 +38,22 @@ export const createConverter = (rates: readonly Rate[]): Converter => {
 
   const resolveRate: Converter['resolveRate'] = (currency, day = MAX_DAY) => {
     const history = ratesByCurrency.get(currency) ?? [];
-    const direct = history[Math.max(0, findLastIndexByDate(history, day))];
-    if (!direct) {
+    const directRate = history[Math.max(0, findLastIndexByDate(history, day))];
+    if (!directRate) {
       return {base: currency, rate: 1};
     }
-    if (direct.base === FEED_BASE_CURRENCY) {
-      return direct;
+    if (directRate.base === FEED_BASE_CURRENCY) {
+      return directRate;
     }
-    const parent = resolveRate(direct.base, day);
-    return {base: parent.base, rate: direct.rate * parent.rate};
+    const baseRate = resolveRate(directRate.base, day);
+    return {base: baseRate.base, rate: directRate.rate * baseRate.rate};
   };
 
-  const convert: Converter['convert'] = (money, targetCurrency, day) => {
+  const convertMoney: Converter['convertMoney'] = (
+    money,
+    targetCurrency,
+    day,
+  ) => {
     if (money.currency === targetCurrency) {
       return money.amount;
     }
@@ -64,14 +68,15 @@ export const createConverter = (rates: readonly Rate[]): Converter => {
     );
   };
 
-  return {convert, resolveRate};
+  return {convertMoney, resolveRate};
 };
 
 export const canConvert = (
   converter: Converter,
   currency: string,
   targetCurrency: string,
-): boolean => converter.convert({amount: 0, currency}, targetCurrency) !== null;
+): boolean =>
+  converter.convertMoney({amount: 0, currency}, targetCurrency) !== null;
 
 /**
  * Rewrites a typed rate against a currency that has no rate of its own, USD if

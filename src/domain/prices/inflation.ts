@@ -17,7 +17,7 @@ export interface Contribution {
 
 const MAX_DISTANCE_FROM_MEDIAN = 0.5;
 /** Lets a sum of floats that is exactly half in decimal count as half. */
-const HALF = 0.5 - 1e-12;
+const HALF_WITH_TOLERANCE = 0.5 - 1e-12;
 
 const getWeightedMedianChange = (
   products: readonly WeightedTrend[],
@@ -29,7 +29,7 @@ const getWeightedMedianChange = (
   let cumulativeWeight = 0;
   const medianProduct = sortedProducts.find(({weight}) => {
     cumulativeWeight += weight;
-    return cumulativeWeight >= totalWeight * HALF;
+    return cumulativeWeight >= totalWeight * HALF_WITH_TOLERANCE;
   });
   return medianProduct!.trend.annualChange;
 };
@@ -62,22 +62,22 @@ export const calculateInflation = (
   const totalWeight = sumBy(products, product => product.weight);
   const medianChange = getWeightedMedianChange(products, totalWeight);
   const contributions: Contribution[] = [];
-  let longShare = 0;
+  let longSeriesShare = 0;
   let observedChange = 0;
   let observedDayCount = 0;
   for (const {productId, trend, weight} of products) {
     const share = weight / totalWeight;
-    const clamped = clampEarlyTrend(trend, medianChange);
-    const contribution = share * clamped.annualChange;
+    const clampedTrend = clampEarlyTrend(trend, medianChange);
+    const contribution = share * clampedTrend.annualChange;
     contributions.push({productId, trend, contribution});
-    longShare += trend.isEarly ? 0 : share;
-    observedChange += share * clamped.observedChange;
+    longSeriesShare += trend.isEarly ? 0 : share;
+    observedChange += share * clampedTrend.observedChange;
     observedDayCount += share * trend.observedDayCount;
   }
   return {
     trend: {
       annualChange: sumBy(contributions, product => product.contribution),
-      isEarly: longShare < HALF,
+      isEarly: longSeriesShare < HALF_WITH_TOLERANCE,
       observedChange,
       observedDayCount: Math.round(observedDayCount),
     },

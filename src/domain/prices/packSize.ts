@@ -118,20 +118,22 @@ export const parsePackSize = (
   paid?: PiecePrice,
 ): PackSize | null => {
   const text = normalizeSizeText(name);
-  const stated = findStatedSize(text);
-  if (!stated || isCapacity(text, stated.unit, stated.size)) {
+  const statedSize = findStatedSize(text);
+  if (!statedSize || isCapacity(text, statedSize.unit, statedSize.size)) {
     return null;
   }
   const countMatch =
-    COUNT_BEFORE.exec(stated.textBefore) ?? COUNT_AFTER.exec(stated.textAfter);
+    COUNT_BEFORE.exec(statedSize.textBefore) ??
+    COUNT_AFTER.exec(statedSize.textAfter);
   const count = Number(countMatch?.[1] ?? countMatch?.[2] ?? 1);
-  const soldCount = isWholesaleCase(count, stated.size, paid) ? 1 : count;
-  const bonusMatch = BONUS_SIZE.exec(stated.textAfter);
+  const soldCount = isWholesaleCase(count, statedSize.size, paid) ? 1 : count;
+  const bonusMatch = BONUS_SIZE.exec(statedSize.textAfter);
   const bonus = bonusMatch && toPackSize(bonusMatch[1]!, bonusMatch[2]!);
   const size =
-    stated.size * soldCount + (bonus?.unit === stated.unit ? bonus.size : 0);
+    statedSize.size * soldCount +
+    (bonus?.unit === statedSize.unit ? bonus.size : 0);
   // Rounding makes `700ml` and `0.7l` the same number.
   return size >= MIN_PACK_SIZE && size <= MAX_PACK_SIZE
-    ? {unit: stated.unit, size: Number(size.toFixed(7))}
+    ? {unit: statedSize.unit, size: Number(size.toFixed(7))}
     : null;
 };

@@ -46,7 +46,7 @@ export const calculateMonthBreakdown = (
   const unrated = {spending: new Set<string>(), income: new Set<string>()};
   const convertedFlows: MonthFlow[] = [];
   for (const flow of flows) {
-    const amount = converter.convert(flow, currency, flow.date);
+    const amount = converter.convertMoney(flow, currency, flow.date);
     if (amount === null) {
       unrated[flow.type === 'income' ? 'income' : 'spending'].add(
         flow.currency,

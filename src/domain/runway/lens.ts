@@ -35,7 +35,7 @@ export const convertToLens = (
   lens: Lens,
   converter: Converter,
 ): Money => {
-  const amount = lens === 'days' ? null : converter.convert(money, lens);
+  const amount = lens === 'days' ? null : converter.convertMoney(money, lens);
   return amount === null ? money : {amount, currency: lens};
 };
 
@@ -44,7 +44,7 @@ export const getWorthInDays = (
   money: Money,
   {settings, converter, runway}: LensContext,
 ): number | null => {
-  const homeAmount = converter.convert(money, settings.homeCurrency);
+  const homeAmount = converter.convertMoney(money, settings.homeCurrency);
   const burnPerDay = runway.estimate?.burnPerDay ?? 0;
   return homeAmount !== null && burnPerDay > 0 ? homeAmount / burnPerDay : null;
 };

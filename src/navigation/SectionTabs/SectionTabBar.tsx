@@ -18,8 +18,10 @@ const AccountsTotal = () => {
     sumBy(
       accounts.filter(({kind}) => kind !== 'debt'),
       ({balance, currency}) =>
-        converter.convert({amount: balance, currency}, settings.homeCurrency) ??
-        0,
+        converter.convertMoney(
+          {amount: balance, currency},
+          settings.homeCurrency,
+        ) ?? 0,
     ),
   );
   return text.accountsTotal(formatAmount(toHomeMoney(total)));

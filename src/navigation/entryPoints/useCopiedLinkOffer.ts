@@ -48,8 +48,8 @@ export const useCopiedLinkOffer = (
 
   useEffect(() => {
     // The offer is optional, so a failed clipboard read is not reported.
-    const tryOffer = () => offerLink().catch(() => {});
-    tryOffer();
-    return events.onForeground(tryOffer);
+    const tryOfferLink = () => offerLink().catch(() => {});
+    tryOfferLink();
+    return events.onForeground(tryOfferLink);
   }, [events]);
 };

@@ -44,7 +44,7 @@ export const useProductActions = () => {
       : undefined;
   };
 
-  const mergeInto = (source: Product, target: Product) =>
+  const mergeIntoTarget = (source: Product, target: Product) =>
     runAction(async () => {
       await mergeProducts(runtime, source.id, target.id);
       return {
@@ -54,7 +54,7 @@ export const useProductActions = () => {
       };
     });
 
-  const separateMerged = ({id, name, rootId}: Product) =>
+  const separateMergedProduct = ({id, name, rootId}: Product) =>
     runAction(async () => {
       await separateProduct(runtime, id);
       return {
@@ -97,5 +97,11 @@ export const useProductActions = () => {
       };
     });
 
-  return {mergeInto, separateMerged, dismissMatch, setTracked, deletePrice};
+  return {
+    mergeIntoTarget,
+    separateMergedProduct,
+    dismissMatch,
+    setTracked,
+    deletePrice,
+  };
 };

@@ -9,7 +9,7 @@ import {expect, test} from '../support/fixtures';
 const VIDEO_PATH = path.resolve('.cache/receipt-code.y4m');
 const FRAME_SIZE = 720;
 const MODULE_SIZE = 8;
-const MARGIN = 100;
+const QUIET_ZONE_SIZE = 100;
 
 /** Writes a one-frame YUV 4:2:0 video of a QR code, which Chromium plays as its camera. */
 const writeQrVideo = qrText => {
@@ -20,7 +20,7 @@ const writeQrVideo = qrText => {
       if (
         modules.get(Math.floor(y / MODULE_SIZE), Math.floor(x / MODULE_SIZE))
       ) {
-        luma[(y + MARGIN) * FRAME_SIZE + x + MARGIN] = 16;
+        luma[(y + QUIET_ZONE_SIZE) * FRAME_SIZE + x + QUIET_ZONE_SIZE] = 16;
       }
     }
   }

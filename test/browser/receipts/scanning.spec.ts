@@ -55,7 +55,7 @@ test('walking away from a slow lookup keeps the receipt', async ({
   app,
   page,
 }) => {
-  const heldRoute = new Promise(resolve =>
+  const pendingRoute = new Promise(resolve =>
     page.route('**/receipts/resolve', resolve),
   );
   await app.openTab('Receipts');
@@ -64,7 +64,7 @@ test('walking away from a slow lookup keeps the receipt', async ({
 
   await app.tapButton('Back');
   await app.getText('Pending').waitFor();
-  await (await heldRoute).continue();
+  await (await pendingRoute).continue();
 
   await expect(app.getText('Super Bor')).toBeVisible();
 });

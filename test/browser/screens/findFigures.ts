@@ -2,7 +2,7 @@ import {TEXT} from './selectors';
 
 const LONE_AMOUNT = /^[+−]?\u2060?([€$₿]|[A-Z]{3}\s)[\d,.]+$/;
 const OTHER_CURRENCY_AMOUNT = /([€$]|\b[A-Z]{3}\u00a0)\d/;
-const DURATION = /\d (days?|hours|min)/;
+const DURATION_PATTERN = /\d (days?|hours|min)/;
 
 const listTexts = page =>
   page.evaluate(
@@ -63,7 +63,7 @@ export const findAmountsWithoutWorth = async page =>
   (await listTexts(page))
     .filter(
       ({text, adjacentText}) =>
-        LONE_AMOUNT.test(text) && !DURATION.test(adjacentText),
+        LONE_AMOUNT.test(text) && !DURATION_PATTERN.test(adjacentText),
     )
     .filter(figure => !isException(WORTH_EXCEPTIONS, figure))
     .map(({text}) => text);

@@ -18,9 +18,9 @@ export const test = baseTest.extend({
     const messages = [];
     page.on('pageerror', error => messages.push(error.stack));
     page.on('console', message => {
-      const isProblem = ['error', 'warning'].includes(message.type());
+      const isErrorOrWarning = ['error', 'warning'].includes(message.type());
       if (
-        isProblem &&
+        isErrorOrWarning &&
         !LIBRARY_MESSAGES.some(pattern => pattern.test(message.text()))
       ) {
         messages.push(message.text());

@@ -47,11 +47,13 @@ describe('iOS', () => {
 
 describe('Android', () => {
   // Jest resolves the library's iOS files, in which these two only warn.
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-  const dismiss = jest
+  const openSpy = jest
+    .spyOn(DateTimePickerAndroid, 'open')
+    .mockImplementation();
+  const dismissSpy = jest
     .spyOn(DateTimePickerAndroid, 'dismiss')
     .mockImplementation();
-  const getDialogOptions = () => open.mock.lastCall[0];
+  const getDialogOptions = () => openSpy.mock.lastCall[0];
 
   beforeEach(() => {
     render(<AndroidDatePicker {...props} />);
@@ -79,12 +81,12 @@ describe('Android', () => {
   it('does not reopen when the parent renders again', () => {
     screen.rerender(<AndroidDatePicker {...props} onSelect={() => {}} />);
 
-    expect(open).toHaveBeenCalledTimes(1);
+    expect(openSpy).toHaveBeenCalledTimes(1);
   });
 
   it('closes the dialog on unmount', () => {
     screen.unmount();
 
-    expect(dismiss).toHaveBeenCalledTimes(1);
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
   });
 });

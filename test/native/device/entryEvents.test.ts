@@ -17,19 +17,19 @@ const REMINDER = {id: 'streak', data: {url: 'app://streak', triggerAt: '1'}};
 const REMINDER_EVENT = {type: 'url', url: 'app://streak'};
 
 let entryEvents;
-let received;
+let receivedEvents;
 
 const launchApp = async () => {
   entryEvents = createEntryEvents();
   const events = [];
-  received = events;
+  receivedEvents = events;
   entryEvents.onEntry(event => events.push(event));
   await entryEvents.readLaunch();
 };
 
 const getEvents = async () => {
   await flushPromises();
-  return received;
+  return receivedEvents;
 };
 
 beforeEach(() => jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']}));

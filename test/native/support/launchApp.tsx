@@ -19,12 +19,15 @@ const Root = getRoot();
 
 /** Renders updates until the app has stopped using the database. */
 export const waitUntilIdle = async () => {
-  const execute = jest.spyOn(NativeModules.SQLite, 'backgroundExecuteSqlBatch');
+  const batchSpy = jest.spyOn(
+    NativeModules.SQLite,
+    'backgroundExecuteSqlBatch',
+  );
   let idleTurnCount = 0;
   while (idleTurnCount < IDLE_TURN_COUNT) {
-    execute.mockClear();
+    batchSpy.mockClear();
     await act(flushPromises);
-    idleTurnCount = execute.mock.calls.length === 0 ? idleTurnCount + 1 : 0;
+    idleTurnCount = batchSpy.mock.calls.length === 0 ? idleTurnCount + 1 : 0;
   }
 };
 

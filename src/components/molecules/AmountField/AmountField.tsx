@@ -49,7 +49,7 @@ export const AmountField = <Values extends FieldValues, Output>({
   const {decimalMark} = useRuntime().services;
   const {field, fieldState} = useController({control, name});
   const amountText: string = field.value;
-  const parsed = parseMoney(amountText, currency, decimalMark);
+  const parsedAmount = parseMoney(amountText, currency, decimalMark);
   // An error such as too many decimals depends on the currency.
   const revalidateField = useEffectEvent(() => {
     if (fieldState.invalid) {
@@ -67,9 +67,9 @@ export const AmountField = <Values extends FieldValues, Output>({
       label={label}
       errorMessage={fieldState.error?.message}
       hint={
-        parsed.isValid
+        parsedAmount.isValid
           ? text.readAs(
-              formatMoney({amount: parsed.amount, currency}, decimalMark),
+              formatMoney({amount: parsedAmount.amount, currency}, decimalMark),
             )
           : hint
       }>

@@ -7,7 +7,7 @@ import {useAppStore} from '@hooks/useAppStore';
 import {describeError} from '@utils/describeError';
 import {Notice} from '../Notice';
 
-const getRemedy = (
+const getRecoveryAction = (
   {violation}: LedgerError,
   navigation: AppNavigation,
 ): ButtonAction | undefined => {
@@ -47,7 +47,9 @@ export const ErrorNotice = ({error}: {error: unknown}) => {
       tone="error"
       message={describeError(error, today)}
       action={
-        error instanceof LedgerError ? getRemedy(error, navigation) : undefined
+        error instanceof LedgerError
+          ? getRecoveryAction(error, navigation)
+          : undefined
       }
     />
   );

@@ -22,7 +22,7 @@ const text = strings.receipts;
 export const ReceiptOptions = ({selectedId, onSelect}: ReceiptOptionsProps) => {
   const today = useAppStore(state => state.today);
   const {formatAmount, formatWorth} = useLens();
-  const {query, searchText, setSearchText, loadMore} =
+  const {query, searchText, setSearchText, loadNextPage} =
     useReceiptPages('unlogged');
   return (
     <>
@@ -35,7 +35,7 @@ export const ReceiptOptions = ({selectedId, onSelect}: ReceiptOptionsProps) => {
         data={query.data?.receipts}
         keyExtractor={({id}) => id}
         keyboardShouldPersistTaps="handled"
-        onEndReached={loadMore}
+        onEndReached={loadNextPage}
         ListHeaderComponent={
           <OptionRow
             title={text.field.none}

@@ -16,7 +16,7 @@ export const queryCurrencyWeights = async (
   return new Map(
     rows.map(({currency}) => [
       currency,
-      converter.convert(toMoney(1, currency), rows[0]!.currency),
+      converter.convertMoney(toMoney(1, currency), rows[0]!.currency),
     ]),
   );
 };

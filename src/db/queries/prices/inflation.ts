@@ -40,7 +40,7 @@ const queryContributors = async (
   contributions: Contribution[],
   sign: 1 | -1,
 ): Promise<Contributor[]> => {
-  const largest = contributions
+  const largestContributions = contributions
     .filter(
       ({contribution, trend}) =>
         sign * contribution > 0 &&
@@ -48,9 +48,11 @@ const queryContributors = async (
     )
     .sort((left, right) => sign * (right.contribution - left.contribution))
     .slice(0, CONTRIBUTOR_COUNT);
-  const idList = formatIdList(largest.map(({productId}) => productId));
+  const idList = formatIdList(
+    largestContributions.map(({productId}) => productId),
+  );
   const products = await queryProducts(database, `id IN (${idList})`);
-  return largest.map(contribution => ({
+  return largestContributions.map(contribution => ({
     ...contribution,
     product: products.find(({id}) => id === contribution.productId)!,
   }));

@@ -58,7 +58,12 @@ export const queryLinePrices = async (
   const drafts = items.map(item => draftProduct(item, currency));
   const products = await queryProductsByIdentity(database, drafts, currency);
   const rootIds = [...products.values()].map(product => product.rootId);
-  const earlier = await queryEarlierPrices(database, rootIds, date, receiptId);
+  const earlierPricesByRootId = await queryEarlierPrices(
+    database,
+    rootIds,
+    date,
+    receiptId,
+  );
   return items.map((item, index) => {
     if (!hasPrice(item)) {
       return null;
@@ -71,7 +76,10 @@ export const queryLinePrices = async (
       productId: product?.rootId ?? null,
       unit,
       pricePerUnit,
-      mark: getPriceMark(pricePerUnit, product && earlier.get(product.rootId)),
+      mark: getPriceMark(
+        pricePerUnit,
+        product && earlierPricesByRootId.get(product.rootId),
+      ),
     };
   });
 };

@@ -20,7 +20,7 @@ const mergeStatements = (
     if (accountId !== account.id || statedBalance === null) {
       return [];
     }
-    const corrected = statements.find(
+    const correctedStatement = statements.find(
       statement => statement.transactionId === draft.correctsId,
     );
     return {
@@ -30,8 +30,8 @@ const mergeStatements = (
       position,
       statedBalance,
       difference: 0,
-      namedAmount: corrected?.namedAmount ?? 0,
-      oneOffAmount: corrected?.oneOffAmount ?? 0,
+      namedAmount: correctedStatement?.namedAmount ?? 0,
+      oneOffAmount: correctedStatement?.oneOffAmount ?? 0,
       effectiveAt: draft.effectiveAt,
     };
   });

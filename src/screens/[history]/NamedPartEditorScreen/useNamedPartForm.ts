@@ -54,13 +54,13 @@ export const useNamedPartForm = (options: NamedPartFormOptions) => {
     amountText,
   ).data;
 
-  /** Runs `write`, and describes what it changed. A one-off also moves the runway. */
+  /** Runs `runWrite`, and describes what it changed. A one-off also moves the runway. */
   const writeAndDescribe = async (
     partAmount: number,
-    write: () => Promise<void>,
+    runWrite: () => Promise<void>,
   ) => {
-    const before = store.getState();
-    await write();
+    const previousState = store.getState();
+    await runWrite();
     return joinCaptions([
       partAmount !== part?.amount &&
         common.valueChange(
@@ -68,7 +68,12 @@ export const useNamedPartForm = (options: NamedPartFormOptions) => {
           formatPartAmount(unexplainedAmount),
           formatPartAmount(maxAmount - partAmount),
         ),
-      describeChange(before, store.getState(), services.getNow(), decimalMark),
+      describeChange(
+        previousState,
+        store.getState(),
+        services.getNow(),
+        decimalMark,
+      ),
     ]);
   };
 

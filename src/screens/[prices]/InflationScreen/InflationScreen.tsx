@@ -12,10 +12,10 @@ import {TrackedSection} from './partials/TrackedSection';
 
 export const InflationScreen = () => {
   const navigation = useAppNavigation();
-  const tracked = useLiveQuery(queryTrackedInflation);
+  const trackedQuery = useLiveQuery(queryTrackedInflation);
   const hasPurchases = useLiveQuery(queryHasAnyPurchase).data;
 
-  if (hasPurchases === false && tracked.data?.products.length === 0) {
+  if (hasPurchases === false && trackedQuery.data?.products.length === 0) {
     return (
       <PageScroll>
         <LockedState step="inflation">
@@ -30,7 +30,7 @@ export const InflationScreen = () => {
   }
   return (
     <PageScroll>
-      <QueryBoundary query={tracked}>
+      <QueryBoundary query={trackedQuery}>
         {inflation => (
           <>
             {hasPurchases && <PersonalSection />}

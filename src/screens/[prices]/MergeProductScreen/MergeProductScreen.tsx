@@ -17,10 +17,10 @@ const MergePage = ({product}: {product: Product}) => {
   const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
   const query = useLiveQuery(queryMergeChoices, product, searchText);
-  const {mergeInto} = useProductActions();
+  const {mergeIntoTarget} = useProductActions();
   const selectTarget = async (target: Product) => {
     // Rows stay tappable during the transition that follows a merge.
-    if (navigation.isFocused() && (await mergeInto(product, target))) {
+    if (navigation.isFocused() && (await mergeIntoTarget(product, target))) {
       navigation.goBack();
     }
   };

@@ -23,7 +23,7 @@ import {useProductList} from './useProductList';
 const text = strings.products;
 
 export const ProductListScreen = () => {
-  const {query, filter, changeFilter, loadMore} = useProductList();
+  const {query, filter, changeFilter, loadNextPage} = useProductList();
   const {formatShelfPrice, decimalMark} = useShelfPrice();
   const isSearching = filter.searchText.trim() !== '';
   // Their queries would otherwise run ahead of the list's.
@@ -57,7 +57,7 @@ export const ProductListScreen = () => {
     <GroupedList
       sections={[{key: 'products', data: products}]}
       getKey={product => String(product.id)}
-      onEndReached={loadMore}
+      onEndReached={loadNextPage}
       header={
         <>
           <View>

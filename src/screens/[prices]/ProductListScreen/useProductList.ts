@@ -36,10 +36,10 @@ export const useProductList = () => {
     setFilter({...filter, ...changes});
     setRowLimit(PAGE_SIZE);
   };
-  const loadMore = () => {
+  const loadNextPage = () => {
     if (query.data?.products.length === rowLimit) {
       setRowLimit(rowLimit * 2);
     }
   };
-  return {query, filter, changeFilter, loadMore};
+  return {query, filter, changeFilter, loadNextPage};
 };

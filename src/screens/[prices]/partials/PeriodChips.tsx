@@ -3,7 +3,10 @@ import {strings} from '@constants/languages';
 import {PERIODS, type Period} from '@domain/prices/period';
 
 const text = strings.products;
-const OPTIONS = PERIODS.map(value => ({value, label: text.periods[value]}));
+const PERIOD_OPTIONS = PERIODS.map(value => ({
+  value,
+  label: text.periods[value],
+}));
 
 interface PeriodChipsProps {
   value: Period;
@@ -11,5 +14,5 @@ interface PeriodChipsProps {
 }
 
 export const PeriodChips = (props: PeriodChipsProps) => (
-  <ChipGroup label={text.period} options={OPTIONS} {...props} />
+  <ChipGroup label={text.period} options={PERIOD_OPTIONS} {...props} />
 );

@@ -69,7 +69,7 @@ export const ReceiptCleanupScreen = () => {
       };
     });
   };
-  const cleanUpNow = () =>
+  const runCleanup = () =>
     runAction(async () => ({
       message: text.done,
       detail: describeCleanup(await cleanUpReceipts(runtime)),
@@ -85,7 +85,7 @@ export const ReceiptCleanupScreen = () => {
             icon={faBroom}
             label={text.runNow}
             isBusy={isRunning}
-            onPress={cleanUpNow}
+            onPress={runCleanup}
           />
         )
       }>

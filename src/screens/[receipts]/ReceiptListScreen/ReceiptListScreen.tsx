@@ -30,7 +30,8 @@ export const ReceiptListScreen = () => {
   const navigation = useAppNavigation();
   const [scope, setScope] = useState<'all' | 'warranties'>('all');
   const hasAnyReceipt = useLiveQuery(queryHasAnyReceipt).data;
-  const {query, searchText, setSearchText, loadMore} = useReceiptPages(scope);
+  const {query, searchText, setSearchText, loadNextPage} =
+    useReceiptPages(scope);
   const sections = useMemo(
     () => createReceiptSections(query.data?.receipts ?? []),
     [query.data],
@@ -66,7 +67,7 @@ export const ReceiptListScreen = () => {
       sections={sections}
       getKey={row => row.key}
       renderRow={row => <ReceiptListRow row={row} />}
-      onEndReached={loadMore}
+      onEndReached={loadNextPage}
       header={
         <View style={styles.header}>
           <SearchBox

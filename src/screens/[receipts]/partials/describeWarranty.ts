@@ -6,19 +6,19 @@ import {formatDay} from '@utils/formatDate';
 
 const text = strings.receipts.warranty;
 
-/** `outlook` is the reminder's day or, with no reminder ahead, the days left. */
+/** `statusText` is the reminder's day or, with no reminder ahead, the days left. */
 export const describeWarranty = (
   warrantyUntil: Day,
   {today, settings}: AppState,
 ) => {
   const endText = formatDay(warrantyUntil, today);
   if (warrantyUntil < today) {
-    return {end: text.ended(endText), outlook: text.noReminder};
+    return {end: text.ended(endText), statusText: text.noReminder};
   }
   const reminderDay = getWarrantyReminderDay(warrantyUntil);
   return {
     end: text.until(endText),
-    outlook:
+    statusText:
       settings.areRemindersEnabled && reminderDay > today
         ? text.reminderOn(formatDay(reminderDay, today))
         : text.daysLeft(countDaysBetween(today, warrantyUntil)),

@@ -16,14 +16,14 @@ const {figures, summary: text} = strings.debts;
 
 const RunwayEffect = () => {
   const {context, formatAmount, toHomeMoney} = useLens();
-  const due = toHomeMoney(context.runway.debtDueAmount);
-  const dragText = useFormatDrag()(due);
-  if (due.amount === 0) {
+  const dueMoney = toHomeMoney(context.runway.debtDueAmount);
+  const dragText = useFormatDrag()(dueMoney);
+  if (dueMoney.amount === 0) {
     return text.nothingDue;
   }
   return dragText
-    ? text.dueInDays(formatAmount(due), dragText)
-    : text.due(formatAmount(due));
+    ? text.dueInDays(formatAmount(dueMoney), dragText)
+    : text.due(formatAmount(dueMoney));
 };
 
 const MonthlyTotal = ({label, amount}: {label: string; amount: number}) => (

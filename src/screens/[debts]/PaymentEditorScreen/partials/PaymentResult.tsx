@@ -22,7 +22,9 @@ export const PaymentResult = ({
   preview,
 }: PaymentResultProps) => {
   const {currency} = loanAccount;
-  const owed = getAmountOwed(getPlannedBalance(loanAccount, preview.plan));
+  const amountOwed = getAmountOwed(
+    getPlannedBalance(loanAccount, preview.plan),
+  );
   return (
     <>
       <RowGroup>
@@ -32,7 +34,7 @@ export const PaymentResult = ({
         />
         <ListRow
           title={text.owedAfter}
-          trailing={<Amount money={{amount: owed, currency}} />}
+          trailing={<Amount money={{amount: amountOwed, currency}} />}
         />
       </RowGroup>
       <RunwayPreview runway={preview.runway} />

@@ -13,7 +13,7 @@ interface MonthFilterChipProps {
 
 const text = strings.history.filters;
 const getYear = (month: Month) => Number(month.slice(0, 4));
-const listDescending = (max: number, min: number) =>
+const createDescendingRange = (max: number, min: number) =>
   Array.from({length: max - min + 1}, (_, index) => max - index);
 
 /** Offers the months since the first opening, one year at a time. */
@@ -25,8 +25,8 @@ export const MonthFilterChip = ({value, onChange}: MonthFilterChipProps) => {
     lastMonth: toMonth(today),
   }));
   const [shownYear, setShownYear] = useState(getYear(lastMonth));
-  const years = listDescending(getYear(lastMonth), getYear(firstMonth));
-  const months = listDescending(12, 1)
+  const years = createDescendingRange(getYear(lastMonth), getYear(firstMonth));
+  const months = createDescendingRange(12, 1)
     .map(monthNumber => `${shownYear}-${String(monthNumber).padStart(2, '0')}`)
     .filter(month => month >= firstMonth && month <= lastMonth);
   return (

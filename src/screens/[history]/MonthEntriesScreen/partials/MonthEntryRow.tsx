@@ -21,7 +21,7 @@ export const MonthEntryRow = ({entry}: {entry: ConvertedFlow<MonthEntry>}) => {
   // The page's title is already the source of an income, or the category of spending.
   const name = kind === 'income' ? category?.name : entry.source;
   const title = name || note || KIND_NAMES[kind];
-  const isOrdinary = kind === 'income' || kind === 'expense';
+  const isIncomeOrExpense = kind === 'income' || kind === 'expense';
   return (
     <ConvertedFlowRow
       {...(kind === 'income' && !category
@@ -31,7 +31,7 @@ export const MonthEntryRow = ({entry}: {entry: ConvertedFlow<MonthEntry>}) => {
       title={title}
       captions={[
         getAccount(accounts, entry.accountId).name,
-        !isOrdinary && title !== KIND_NAMES[kind] && KIND_NAMES[kind],
+        !isIncomeOrExpense && title !== KIND_NAMES[kind] && KIND_NAMES[kind],
         entry.isOneOff && strings.common.fields.isOneOff,
         title !== note && note,
       ]}

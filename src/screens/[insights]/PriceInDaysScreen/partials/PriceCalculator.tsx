@@ -24,7 +24,8 @@ export const PriceCalculator = ({countdown}: {countdown: Countdown}) => {
   });
   const currency = useWatch({control: form.control, name: 'currency'});
   const price = useFormOutput(form, createPurchaseSchema);
-  const homeAmount = (price && converter.convert(price, homeCurrency)) ?? 0;
+  const homeAmount =
+    (price && converter.convertMoney(price, homeCurrency)) ?? 0;
   useRecordActivity('priceChecked', homeAmount > 0);
 
   // There is no submit button. Empty text, or a leading mark, is not an error yet.

@@ -42,15 +42,15 @@ export const ManualPriceForm = ({detail}: {detail: ProductDetail}) => {
 
   const savePrice = async (price: ManualPriceInput) => {
     await addManualPrice(runtime, product.id, price);
-    const saved = await queryProductDetail(
+    const savedDetail = await queryProductDetail(
       runtime.database,
       product.id,
       MIN_DAY,
     );
     return {
       message: text.saved,
-      detail: saved?.trend
-        ? `${product.name}: ${formatTrend(saved.trend, decimalMark)}`
+      detail: savedDetail?.trend
+        ? `${product.name}: ${formatTrend(savedDetail.trend, decimalMark)}`
         : strings.productDetail.needsSecondPrice,
     };
   };

@@ -20,7 +20,7 @@ export const ProductSettings = ({detail}: {detail: ProductDetail}) => {
   const {product, mergedProducts} = detail;
   const navigation = useAppNavigation();
   const {decimalMark} = useRuntime().services;
-  const {separateMerged} = useProductActions();
+  const {separateMergedProduct} = useProductActions();
   const categoryName = useAppStore(
     ({categories}) =>
       categories.find(({id}) => id === product.categoryId)?.name,
@@ -58,7 +58,7 @@ export const ProductSettings = ({detail}: {detail: ProductDetail}) => {
             trailing={
               <TextLink
                 label={text.separate}
-                onPress={() => separateMerged(merged)}
+                onPress={() => separateMergedProduct(merged)}
               />
             }
           />

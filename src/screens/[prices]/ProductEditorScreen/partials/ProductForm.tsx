@@ -58,12 +58,12 @@ export const ProductForm = ({product}: {product: Product}) => {
   const saveProduct = async (changes: ProductEdit) => {
     await editProduct(runtime, product.id, changes);
     const [latest] = await queryPriceRecords(runtime.database, product.id);
-    const saved = {...product, ...changes.measure};
+    const savedProduct = {...product, ...changes.measure};
     return {
       message: text.saved,
       detail:
         latest &&
-        text.latestPrice(formatShelfPrice(latest.pricePerUnit, saved)),
+        text.latestPrice(formatShelfPrice(latest.pricePerUnit, savedProduct)),
     };
   };
   return (

@@ -28,12 +28,12 @@ const describeShop = (shop: ShopPrice) =>
 export const DueSoon = () => {
   const today = useAppStore(state => state.today);
   const [isExpanded, setIsExpanded] = useState(false);
-  const due = useLiveQuery(
+  const dueProducts = useLiveQuery(
     queryDueProducts,
     today,
     isExpanded ? EXPANDED_ROW_COUNT : COLLAPSED_ROW_COUNT,
   ).data;
-  if (!due || due.offers.length === 0) {
+  if (!dueProducts || dueProducts.offers.length === 0) {
     return null;
   }
   const toggleAction = {
@@ -44,10 +44,10 @@ export const DueSoon = () => {
     <>
       <SectionTitle
         title={text.title}
-        action={isExpanded || due.hasMore ? toggleAction : undefined}
+        action={isExpanded || dueProducts.hasMore ? toggleAction : undefined}
       />
       <RowGroup>
-        {due.offers.map(({product, cheapestShop}) => (
+        {dueProducts.offers.map(({product, cheapestShop}) => (
           <ProductRow
             key={product.id}
             testID="due-row"

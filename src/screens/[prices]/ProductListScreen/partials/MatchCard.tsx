@@ -36,7 +36,7 @@ const OfferRow = ({product, cheapestShop}: ProductOffer) => (
 /** Asks about one likely pair at a time. */
 export const MatchCard = () => {
   const match = useLiveQuery(queryLikelyMatch).data;
-  const {mergeInto, dismissMatch} = useProductActions();
+  const {mergeIntoTarget, dismissMatch} = useProductActions();
   const [answerableId, setAnswerableId] = useState<number>();
   const shownId = match?.matchId;
   useEffect(() => {
@@ -75,7 +75,7 @@ export const MatchCard = () => {
           variant="accent"
           style={styles.button}
           disabled={isDelayed}
-          onPress={() => mergeInto(source.product, target.product)}
+          onPress={() => mergeIntoTarget(source.product, target.product)}
         />
       </View>
     </Panel>

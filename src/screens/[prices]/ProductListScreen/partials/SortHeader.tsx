@@ -9,7 +9,10 @@ import {SPACING} from '@constants/theme/metrics';
 import {PRODUCT_SORTS, type ProductSort} from '@db/queries/prices/productList';
 
 const text = strings.products;
-const OPTIONS = PRODUCT_SORTS.map(value => ({value, title: text.sorts[value]}));
+const SORT_OPTIONS = PRODUCT_SORTS.map(value => ({
+  value,
+  title: text.sorts[value],
+}));
 
 interface SortHeaderProps {
   value: ProductSort;
@@ -31,7 +34,7 @@ export const SortHeader = ({value, onChange}: SortHeaderProps) => {
       />
       <OptionSheet
         title={text.sortTitle}
-        options={OPTIONS}
+        options={SORT_OPTIONS}
         value={value}
         onSelect={onChange}
         isOpen={isOpen}

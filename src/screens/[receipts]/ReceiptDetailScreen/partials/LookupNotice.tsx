@@ -36,9 +36,10 @@ export const LookupNotice = ({receipt}: {receipt: Receipt}) => {
   const retryLookup = () =>
     runAction(async () => {
       await lookUpReceipt(runtime, receiptId);
-      const updated = await queryReceipt(runtime.database, receiptId);
+      const updatedReceipt = await queryReceipt(runtime.database, receiptId);
       return {
-        message: updated?.status === 'saved' ? text.succeeded : text.failed,
+        message:
+          updatedReceipt?.status === 'saved' ? text.succeeded : text.failed,
       };
     });
   const retryAction = {

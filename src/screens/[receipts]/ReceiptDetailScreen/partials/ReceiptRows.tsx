@@ -76,7 +76,7 @@ export const ReceiptRows = ({
         <SwitchRow
           icon={faShieldHalved}
           title={warrantyText.title}
-          subtitle={warranty?.outlook ?? warrantyText.hint}
+          subtitle={warranty?.statusText ?? warrantyText.hint}
           value={warranty !== null}
           onChange={warranty ? removeWarranty : editWarranty}
         />

@@ -40,7 +40,7 @@ export const ReadCodeRow = ({receiptId, imagePath}: ReadCodeRowProps) => {
       setError,
     );
   };
-  const getRemedy = ({reason, existingId}: ScanRefusedError) =>
+  const getRecoveryAction = ({reason, existingId}: ScanRefusedError) =>
     reason === 'duplicate' && existingId
       ? {
           label: text.openExisting,
@@ -76,7 +76,9 @@ export const ReadCodeRow = ({receiptId, imagePath}: ReadCodeRowProps) => {
           tone="error"
           message={describeError(error, today)}
           action={
-            error instanceof ScanRefusedError ? getRemedy(error) : undefined
+            error instanceof ScanRefusedError
+              ? getRecoveryAction(error)
+              : undefined
           }
         />
       )}

@@ -34,7 +34,7 @@ export const ScanRefusal = ({
       }),
     );
 
-  const getRemedy = (): TintedIcon & {action?: ButtonAction} => {
+  const getIconAndAction = (): TintedIcon & {action?: ButtonAction} => {
     if (existingId) {
       const onPress = () =>
         navigation.push('ReceiptDetail', {receiptId: existingId});
@@ -61,7 +61,7 @@ export const ScanRefusal = ({
   };
 
   return (
-    <EmptyState {...text.refusals[reason]} {...getRemedy()}>
+    <EmptyState {...text.refusals[reason]} {...getIconAndAction()}>
       {reason === 'similar' ? (
         <Button
           variant="secondary"

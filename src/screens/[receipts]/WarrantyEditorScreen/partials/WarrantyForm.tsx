@@ -38,7 +38,9 @@ export const WarrantyForm = ({
       receipt.warrantyUntil ?? addMonths(receipt.date, DEFAULT_MONTH_COUNT),
   });
   const endDay = useWatch({control: form.control, name: 'warrantyUntil'});
-  const {end, outlook} = useAppStore(state => describeWarranty(endDay, state));
+  const {end, statusText} = useAppStore(state =>
+    describeWarranty(endDay, state),
+  );
   return (
     <FormPage
       title={text.title}
@@ -49,13 +51,13 @@ export const WarrantyForm = ({
       onSubmit={async ({warrantyUntil}) => {
         await setWarranty(runtime, receipt.id, warrantyUntil);
         await requestReminderPermission(runtime);
-        return {message: text.saved, detail: outlook};
+        return {message: text.saved, detail: statusText};
       }}>
       <Panel tone="brand" accessible>
         <AppText variant="figure" color="accent">
           {end}
         </AppText>
-        <AppText color="onBrandMuted">{outlook}</AppText>
+        <AppText color="onBrandMuted">{statusText}</AppText>
       </Panel>
       <FieldFrame label={text.length}>
         <ChipGroup

@@ -24,7 +24,7 @@ export const AccountCaveats = ({runway}: {runway: CurrentRunway}) => {
   const excludedAccounts = activeAccounts.filter(
     ({id, isInRunway}) => !isInRunway || unratedAccountIds.includes(id),
   );
-  const openRemedy = ({id, currency, isInRunway, loan}: Account) =>
+  const openRecoveryScreen = ({id, currency, isInRunway, loan}: Account) =>
     isInRunway
       ? navigate('Rates', {currency})
       : navigate(loan ? 'LoanEditor' : 'AccountEditor', {accountId: id});
@@ -64,7 +64,7 @@ export const AccountCaveats = ({runway}: {runway: CurrentRunway}) => {
                 ? strings.home.unratedAccountDetail(account.currency)
                 : text.switchedOff
             }
-            onPress={() => openRemedy(account)}
+            onPress={() => openRecoveryScreen(account)}
           />
         ))}
       </RowGroup>
