@@ -37,7 +37,7 @@ const expectAllOrNothing = async (isFaulty, runAction, completeState) => {
 };
 
 describe.each(FAULT_MODES)('when %s', (_, isFaulty) => {
-  test('a restore is all or nothing, and its error says which', async () => {
+  test('a restore is atomic, and its error reports whether it committed', async () => {
     const source = await createSmallRuntime();
     const text = await createBackupText(source);
     await expectAllOrNothing(
@@ -56,7 +56,7 @@ describe.each(FAULT_MODES)('when %s', (_, isFaulty) => {
     }
   });
 
-  test('an erase is all or nothing, and its error says which', async () => {
+  test('an erase is atomic, and its error reports whether it committed', async () => {
     await expectAllOrNothing(
       isFaulty,
       eraseEverything,

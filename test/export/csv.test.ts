@@ -47,7 +47,7 @@ test.each([
   '\t=1',
   '=1+1\nsecond line',
   '-1\n=2',
-])('makes the note %j inert', async note => {
+])('escapes the formula in the note %j', async note => {
   expect(parseCsv(await exportExpenses([{note}]))[1].Note).toBe(`'${note}`);
 });
 

@@ -55,7 +55,7 @@ test('auto-delete resumes after years unopened once the backend confirms the dat
   expect(await countPhotos(runtime)).toBe(0);
 });
 
-test('a rate typed with the clock set forward gives way to the next fetched one', async () => {
+test('a rate typed with the clock set forward is superseded by the next fetched one', async () => {
   const runtime = await openPopulatedApp({
     now: '2037-03-31T10:00',
     ratesSource: createRatesSource('2027-03-31T08:00:00Z'),
@@ -97,11 +97,16 @@ describe('after a year unopened', () => {
     });
   });
 
-  test('the runway and the streak stop at zero, and a new reminder is due', async () => {
-    expect(await createReport(await openPopulatedApp({now}))).toMatchObject({
-      runwayDays: 0,
-      streak: {current: 0},
-      reminders: {streak: '2028-04-02T08:00'},
-    });
+  test.each([
+    ['the runway stops at zero', {runwayDays: 0}],
+    ['the streak is zero', {streak: {current: 0}}],
+    [
+      'a streak reminder is scheduled',
+      {reminders: {streak: '2028-04-02T08:00'}},
+    ],
+  ])('%s', async (_, expectedReport) => {
+    expect(await createReport(await openPopulatedApp({now}))).toMatchObject(
+      expectedReport,
+    );
   });
 });

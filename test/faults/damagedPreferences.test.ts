@@ -30,7 +30,7 @@ describe.each([
     runtime = await restartApp(previousRuntime);
   });
 
-  test('the data is whole, with default settings', async () => {
+  test('the data is intact, with default settings', async () => {
     const {rows, files} = previousData;
     expect(await readUserData(runtime)).toMatchObject({
       rows,

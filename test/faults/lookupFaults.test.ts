@@ -30,7 +30,7 @@ describe.each(FAULT_MODES)('when %s', (_, isFaulty) => {
     }
   });
 
-  test('reading a photo either fails whole, or gives its items by the next start', async () => {
+  test('reading a photo either fails atomically, or gives its items by the next start', async () => {
     const runs = runWithEachFault(
       () => createRuntimeWithDraft(PHOTO),
       runtime =>

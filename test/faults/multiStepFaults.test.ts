@@ -91,7 +91,7 @@ describe.each(FAULT_MODES)('when %s', (_, isFaulty) => {
     }
   });
 
-  test('switching auto-delete on either fails whole, or has deleted by the next start', async () => {
+  test('switching auto-delete on either fails atomically, or has deleted by the next start', async () => {
     const runAction = runtime => setAutoDeleteMonths(runtime, 6);
     const referenceRuntime = await openPopulatedApp();
     const previousData = await readUserData(referenceRuntime);
@@ -107,7 +107,7 @@ describe.each(FAULT_MODES)('when %s', (_, isFaulty) => {
     }
   });
 
-  test('the work on opening never rejects, and the next start completes it', async () => {
+  test('the start-up work never rejects, and the next start completes it', async () => {
     const expectedReport = await createReport(await openAppWithDueWork());
 
     const runs = runWithEachFault(
@@ -150,6 +150,6 @@ test.each([
   'write failed: ENOSPC (No space left on device)',
   'You can’t save the file “a.jpg” because the volume “Data” is out of space.',
   'The file couldn’t be saved because there isn’t enough space.',
-])('"%s" is described as a full phone', message => {
+])('"%s" is described as full storage', message => {
   expect(describeError(new Error(message))).toBe(strings.errors.storageFull);
 });

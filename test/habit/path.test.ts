@@ -55,7 +55,7 @@ describe('completing a step', () => {
     expect(getStatus(runtime, 'balance').state).toBe('mastered');
   });
 
-  test('later assistance does not take mastery away', async () => {
+  test('a mastered step stays mastered after later assistance', async () => {
     const runtime = await createTestRuntime();
     await recordActivity(runtime, 'balanceUpdated');
 
@@ -86,7 +86,7 @@ describe('completing a step', () => {
 });
 
 describe('the next step', () => {
-  test('a locked step gives way to a later one that can be done', async () => {
+  test('a locked step is skipped for a later unlocked one', async () => {
     const runtime = await createTestRuntime();
     for (const activity of ['balanceUpdated', 'incomeAdded', 'lensChanged']) {
       await recordActivity(runtime, activity);

@@ -143,7 +143,7 @@ describe('stale account reminders', () => {
     ]);
   });
 
-  test('none shares an evening with a streak reminder', async () => {
+  test('none is scheduled on the day of a streak reminder', async () => {
     const {runtime} = await setUpReminders();
     await updateSettings(runtime, {staleDays: 13});
 

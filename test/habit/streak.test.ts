@@ -92,7 +92,7 @@ describe('queryStreak', () => {
     expect(await queryLength()).toBe(3);
   });
 
-  test('a reversal neither keeps a day nor takes one back', async () => {
+  test('a reversal leaves the kept days unchanged', async () => {
     const {runtime, incomeId, queryLength} = await setUpIncome();
 
     await reverseEntries(runtime, [incomeId]);
@@ -119,7 +119,7 @@ describe('getCalendarPage', () => {
     ).toEqual(['kept', 'frozen', 'missed', 'running', 'outside']);
   });
 
-  test('a day sits under its weekday', () => {
+  test('a day is in the column of its weekday', () => {
     const {rows} = getPage('day', '2027-04-01', '2027-04-10');
 
     expect(rows[0].findIndex(period => period?.firstDay === '2027-04-01')).toBe(

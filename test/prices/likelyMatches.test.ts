@@ -49,7 +49,7 @@ test('does not suggest a pair in two currencies', async () => {
   expect(match).toBeNull();
 });
 
-test('takes an extra word from the same till for another product', async () => {
+test('treats a name with an extra word from the same till as another product', async () => {
   const {match} = await scanPair('Mlijeko 1L', 'Mlijeko kozje 1L', {
     shop: 'Lipa',
   });

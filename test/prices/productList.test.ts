@@ -55,7 +55,7 @@ test.each([
   expect(await listProductNames(runtime, {searchText})).toEqual(expected);
 });
 
-test('a product goes with its last receipt', async () => {
+test('a product is deleted with its last receipt', async () => {
   const receiptId = await addReceipt(runtime, [createItem('Kesa', 0.1)]);
 
   await deleteReceipt(runtime, receiptId);

@@ -62,7 +62,7 @@ test.each([
   },
 );
 
-test('cleanup clears the files and the link, and keeps the prices', async () => {
+test('cleanup clears the files and the link', async () => {
   const receiptId = await scanAndSave(runtime, PDF);
   await attachPhoto(runtime, receiptId, PHOTO.uri);
 
@@ -73,6 +73,12 @@ test('cleanup clears the files and the link, and keeps the prices', async () => 
     officialUrl: null,
     qrText: null,
   });
+});
+
+test('cleanup keeps the prices', async () => {
+  await scanAndSave(runtime, PDF);
+
+  expect(await cleanUpAfter13Months()).toMatchObject({linkCount: 1});
   expect(await countRows(runtime, 'price_points')).toBe(2);
 });
 

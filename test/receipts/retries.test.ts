@@ -64,7 +64,7 @@ test.each([
   expect(await readStatus()).toBe(expectedStatus);
 });
 
-test('a returning connection skips the back-off', async () => {
+test('a reconnect skips the back-off', async () => {
   await failRetryAt('2027-03-31T10:00');
 
   await runNetworkWork(runtime);
@@ -102,7 +102,7 @@ test('a manual retry works after 60 days', async () => {
   expect(await readStatus()).toBe('saved');
 });
 
-test('a pending PDF joins the receipt that it duplicates', async () => {
+test('a pending PDF is merged into the receipt that it duplicates', async () => {
   await scanAndSave(runtime, PDF);
   runtime.resolver.failure = null;
 

@@ -44,7 +44,7 @@ for (const [direction, dayCount] of [
   });
 }
 
-test('damaged preferences and nonsense from the backend break no tab', async ({
+test('damaged preferences and malformed backend replies break no tab', async ({
   app,
   page,
 }) => {

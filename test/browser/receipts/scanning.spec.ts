@@ -51,7 +51,7 @@ test('an offline scan is pending until the connection returns', async ({
   await expect(app.getText('Pending')).toBeHidden();
 });
 
-test('walking away from a slow lookup keeps the receipt', async ({
+test('leaving the preview during a slow lookup keeps the receipt', async ({
   app,
   page,
 }) => {

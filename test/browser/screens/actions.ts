@@ -1,4 +1,4 @@
-// Each function returns an action: a function of the test's fixtures.
+// Each function returns an action, which receives the test's fixtures.
 
 export const tapRole =
   (role, name) =>

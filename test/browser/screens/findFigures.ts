@@ -15,7 +15,7 @@ const listTexts = page =>
         isRate: element.dataset.testid === 'rate',
         rowText: (element.closest('button') ?? element.parentElement)
           .textContent,
-        // These two cards set the worth apart from the amount.
+        // These two cards show the worth in days outside the amount's parent element.
         adjacentText: (
           element.closest(
             '[data-testid="receipt-total"], [data-testid="runway-equation"]',

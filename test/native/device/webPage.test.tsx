@@ -34,7 +34,7 @@ it.each([
   ).toHaveBeenCalledWith(expected, 1);
 });
 
-it('hands no refused link to another app', () => {
+it('opens no refused link in another app', () => {
   renderPage();
   emitViewEvent('onShouldStartLoadWithRequest', {url: 'tel:123'});
 
