@@ -30,7 +30,7 @@ const encodeBlob = async (blob: Blob, encoding: FileEncoding) => {
     : btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
 };
 
-/** Its URIs, and those that it imports, are `blob:` or `data:` URLs. */
+/** Creates a file storage that returns and imports `blob:` or `data:` URIs. */
 export const createBlobFileStorage = (store: BlobStore): FileStorage => {
   const getBlob = async (path: string) => {
     const blob = await store.get(path);

@@ -44,7 +44,7 @@ export const previewServices: Services = {
   },
   getCameraPermission,
   requestCameraPermission: async () => getCameraPermission(),
-  // Stands for a visit to the phone's settings in which the user allows both.
+  // Simulates granting the camera and notification permissions in the system settings.
   openSystemSettings: async () => {
     setState({isCameraDenied: false, areNotificationsDenied: false});
   },

@@ -9,7 +9,7 @@ export const INITIAL_PREVIEW_STATE = {
   isDiskFull: false,
   isDatabaseCorrupt: false,
   clipboardText: '',
-  /** A code that the panel holds up to the camera, until the camera reads it. */
+  /** QR text that the panel sends to the camera stand-in, until it is read. */
   presentedQrText: '',
 };
 

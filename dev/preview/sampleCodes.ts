@@ -5,7 +5,10 @@ import {
 import {getPreviewNow} from './previewState';
 import {browserPreferences} from './standIns/browserPreferences';
 
-/** A sample is timed at its first use, so that a second scan is a duplicate. */
+/**
+ * A sample keeps the timestamp of its first use, so that a second scan is a
+ * duplicate.
+ */
 export const getSampleQrText = async (
   sampleId: SampleReceiptId,
 ): Promise<string> => {

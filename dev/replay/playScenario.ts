@@ -38,7 +38,7 @@ const isRefusal = (error: unknown) =>
   error instanceof ValidationError;
 
 export interface ReplayResult {
-  /** Its clock is the one in `services`. */
+  /** Uses the clock of `services`, not the time of the last step. */
   runtime: Runtime;
   refusedIndexes: number[];
 }

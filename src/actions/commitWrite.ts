@@ -12,7 +12,7 @@ export interface PreparedWrite<Result> {
 
 /**
  * Rereads the overview; call it while holding `writeMutex`. It never rejects,
- * because a caller would take that for a failed write and repeat the write.
+ * because a caller would treat a rejection as a failed write and repeat it.
  */
 export const refreshStore = async (
   {database, services, store}: Runtime,

@@ -19,7 +19,8 @@ const LOCAL_TASKS: Task[] = [
 ];
 const NETWORK_TASKS: Task[] = [refreshRates, retryDueReceipts, sendUsageCounts];
 
-// A failed task changes nothing and runs again next time, so it stops no other.
+// A failed task changes nothing and is retried on the next run, so the other
+// tasks continue.
 const runTasks = async (runtime: Runtime, tasks: Task[]) => {
   await Promise.allSettled(tasks.map(runTask => runTask(runtime)));
 };

@@ -13,7 +13,7 @@ import type {Runtime} from './runtime';
 
 const REFRESH_INTERVAL_MS = 3_600_000;
 
-// A rate typed while the clock was set forward would outrank every later one.
+// A rate typed while the clock was set forward would override every later one.
 const buildFutureRateDeletes = (latestRates: StoredRate[], maxTime: number) =>
   latestRates
     .filter(({isManual, fetchedAt}) => isManual && fetchedAt > maxTime)

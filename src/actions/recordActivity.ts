@@ -4,7 +4,7 @@ import type {Runtime} from './runtime';
 import {countUsageEvent} from './usage';
 
 /**
- * Notes that the user did something. Call it outside `writeMutex`. It never
+ * Records a user activity. Call it outside `writeMutex`. It never
  * rejects, because the caller's own write has already succeeded.
  */
 export const recordActivity = async (

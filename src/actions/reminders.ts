@@ -10,7 +10,7 @@ import type {Notifier, ScheduledNotification} from '@interfaces/notifier';
 import {describeReminder} from '@utils/describeReminder';
 import type {Runtime} from './runtime';
 
-/** Its value belongs to this phone, so a backup leaves it out. */
+/** The reminder state is device-specific, so a backup excludes it. */
 export const REMINDER_STATE_KEY = 'reminders';
 
 const reminderStateSchema = z

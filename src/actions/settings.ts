@@ -55,7 +55,7 @@ export const setLens = async (runtime: Runtime, lens: Lens): Promise<void> => {
   await recordActivity(runtime, 'lensChanged');
 };
 
-/** Either change drops the counts that have not been sent. */
+/** Enabling or disabling usage sharing discards the unsent counts. */
 export const setUsageSharing = async (
   runtime: Runtime,
   isUsageSharingEnabled: boolean,

@@ -16,7 +16,7 @@ import {
 } from './protocol';
 import {getUploadTimeoutMs} from './timeouts';
 
-// Hermes, browsers and Node all provide it; React Native's types omit it.
+// Hermes, browsers and Node all provide `atob`; React Native's types omit it.
 declare const atob: (base64: string) => string;
 
 const RESOLVE_RESULT_BY_CODE: Partial<Record<ErrorCode, ResolveResult>> = {

@@ -69,7 +69,7 @@ export const formatDifference = (change: number): string => {
   return level === 'same' ? text.samePrice : text[level](percent);
 };
 
-/** A rising price is bad news, so it takes the negative colour. */
+/** A price increase takes the negative colour. */
 const LEVEL_COLORS = {
   cheaper: 'positive',
   dearer: 'negative',

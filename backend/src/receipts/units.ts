@@ -24,7 +24,7 @@ const MAX_PACK_COUNT = 24;
 
 interface TillLine {
   name: string;
-  /** Free text. */
+  /** The till's own unit label, as free text. */
   unit: string;
   quantity: number;
 }

@@ -31,7 +31,7 @@ const createItems = (shop: LifeShop, ageDays: number, random: SeededRandom) =>
     if (random.nextFraction() > probability || shop.tillNames[name] === null) {
       return [];
     }
-    // Each shop is up to 6% off its own level, so that none wins on everything.
+    // Prices deviate up to 6% from `priceLevel`, so that no shop is always the cheapest.
     const shopNumber = SHOP_ROTATION.indexOf(shop) + 1;
     const shopOffset = (((productIndex * shopNumber) % 7) - 3) * 0.02;
     const unitPrice = roundToCents(

@@ -1,7 +1,7 @@
 import type {FileStorage} from '@interfaces/files';
 
-// Hermes implements both natively, whereas the file library converts UTF-8 in
-// JavaScript. React Native's typings omit them.
+// Hermes implements `atob` and `btoa` natively, whereas the file library converts
+// UTF-8 in JavaScript. React Native's typings omit them.
 declare const atob: (base64: string) => string;
 declare const btoa: (bytes: string) => string;
 

@@ -124,7 +124,7 @@ export const shareBackup = async (
   const lastBackupAt = runtime.services.getNow();
   const isShared = await sharing.shareFiles([path], 'application/octet-stream');
   if (isShared) {
-    // The backup has left the phone, so failing to note its time is no failure.
+    // The backup is already shared, so a failure to store `lastBackupAt` is ignored.
     await Promise.allSettled([updateSettings(runtime, {lastBackupAt})]);
     await recordActivity(runtime, 'backupCreated');
   }

@@ -57,7 +57,10 @@ const finishSwap = async (
   }
 };
 
-/** Replaces every row, file, preference and reminder. One batch decides the outcome. */
+/**
+ * Replaces every row, file, preference and reminder. The batch in `commitSwap`
+ * is the commit point.
+ */
 export const replaceData = async (
   runtime: Runtime,
   replacement: Replacement,
@@ -66,7 +69,7 @@ export const replaceData = async (
     await commitSwap(runtime, replacement);
     await finishSwap(runtime, replacement);
   });
-  // Both run again on each return to the app.
+  // Failures are ignored, because both tasks rerun on each foreground event.
   await Promise.allSettled([
     deleteOrphanFiles(runtime),
     syncReminders(runtime),

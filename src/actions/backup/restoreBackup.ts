@@ -44,7 +44,8 @@ export const importBackup = async (
   try {
     await services.files.importFile(uri, IMPORTED_BACKUP_PATH);
     const backup = await inspectBackup(services.files, IMPORTED_BACKUP_PATH);
-    // An older schema exists only during the swap, where SQLite checks the names.
+    // An older schema is created only during the swap, where SQLite rejects
+    // unknown tables and columns.
     if (backup.header.schemaVersion === SCHEMA_VERSION) {
       assertSameSchema(backup.header.tables, await queryBackupTables(database));
     }

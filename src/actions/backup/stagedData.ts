@@ -33,7 +33,7 @@ const applyCommittedSwap = async ({database, services}: Storage) => {
 /**
  * Completes a restore or an erase whose swap was committed, and discards one
  * whose swap was not. It is idempotent and runs at each start, which makes
- * both all or nothing even if the app is killed.
+ * both atomic even if the app is killed.
  */
 export const resolveStagedData = async (storage: Storage): Promise<void> => {
   const {database, services} = storage;

@@ -5,7 +5,7 @@ const SHARED_DIRECTORY = 'cache/exports';
 
 /**
  * Creates a dated, empty file for `writeContent` to append to, and returns its
- * path. The write queue waits meanwhile, so the content is one consistent state.
+ * path. Holds `writeMutex` meanwhile, so the content is a consistent snapshot.
  */
 export const createSharedFile = (
   {services, writeMutex}: Runtime,
@@ -25,7 +25,7 @@ export const createSharedFile = (
     return path;
   });
 
-/** Keeps today's and yesterday's, which a receiving app may still be reading. */
+/** Keeps the files of today and yesterday, which a receiving app may still be reading. */
 export const deleteOldSharedFiles = async ({
   services,
 }: Runtime): Promise<void> => {

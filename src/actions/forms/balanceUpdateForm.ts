@@ -29,7 +29,7 @@ const GAIN_FIELDS = {
   source: strings.balance.gainSource,
 };
 
-/** Derives what the form's values ask for, which decides the fields on show. */
+/** Derives the kind of save from `values`, which determines the visible fields. */
 export const getBalanceUpdateMode = (
   values: BalanceUpdateFormValues,
   account: Account,

@@ -46,7 +46,7 @@ export const createAmountField = (
       }[range],
     );
 
-/** Stands in for an amount field that the form hides. */
+/** The schema of a hidden amount field: any text parses to null. */
 export const hiddenAmountField = z.string().transform(() => null);
 
 /** Parses `text` as `createAmountField` does, except that blank text gives null. */

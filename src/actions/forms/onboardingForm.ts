@@ -19,7 +19,7 @@ export interface OnboardingFormValues extends Omit<
 > {
   homeCurrency: string;
   cadence: Cadence;
-  /** The three fields after it are read only when it is true. */
+  /** When false, `earlierDate`, `earlierBalance` and `income` are ignored. */
   hasEarlierBalance: boolean;
   earlierDate: string;
   earlierBalance: string;

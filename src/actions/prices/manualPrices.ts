@@ -51,7 +51,7 @@ export const addManualPrice = (
     ];
   });
 
-/** Returns the deleted price, for `restoreManualPrice`; null if it was gone already. */
+/** Returns the deleted price, for `restoreManualPrice`; null if it does not exist. */
 export const deleteManualPrice = (
   runtime: Runtime,
   priceId: number,

@@ -25,7 +25,8 @@ export const saveReceiptDetails = async (
     runtime,
     receiptId,
     async receipt => {
-      // Its code was read while the form was open, and its prices depend on that.
+      // The QR code was read while the form was open. The stored prices depend
+      // on the code's fields, so the typed ones are ignored.
       if (receipt.fiscalId !== null) {
         return [];
       }

@@ -69,12 +69,13 @@ const storePdfLink = (
   link: ReceiptLink,
 ) =>
   writeReceipt(runtime, receiptId, async receipt => {
-    // The user typed its details while it was being read.
+    // The user saved typed details while the PDF was being read.
     if (receipt.status === 'saved') {
       return [];
     }
     const {database} = runtime;
-    // A PDF that was already kept cannot be refused, so it joins its duplicate.
+    // A PDF that is no longer a draft cannot be refused, so it is merged into
+    // its duplicate.
     const isKept = receipt.status !== 'draft';
     const existingId =
       isKept && (await queryReceiptIdByFiscalId(database, link));
@@ -138,7 +139,7 @@ const runLookup = async (lookup: Lookup): Promise<ResolvedReceipt | null> => {
       ? storeReply(lookup, result.receipt)
       : storeFailure(lookup, 'unavailable');
   }
-  // The link was valid on the phone, so `notReceipt` is the server's fault.
+  // The link was valid on the phone, so `notReceipt` is a server error.
   return storeFailure(
     lookup,
     result.status === 'notReceipt' ? 'unavailable' : result.status,
@@ -166,7 +167,7 @@ export const lookUpReceipt = async (
     }
     throw error;
   } finally {
-    // A resolved draft stays busy while it waits for Save or Cancel.
+    // A resolved draft stays in `busyReceiptIds` until Save or Cancel.
     if (!resolved) {
       runtime.busyReceiptIds.delete(receiptId);
     }

@@ -12,7 +12,7 @@ const retryReceipts = async (
   const receiptIds = (await queryReceiptsByStatus(database, 'pending'))
     .filter(receipt => isSelected(receipt) && !busyReceiptIds.has(receipt.id))
     .map(({id}) => id);
-  // Claiming them all first keeps an overlapping run from repeating a request.
+  // Marking every id as busy first keeps a concurrent run from repeating a request.
   receiptIds.forEach(id => busyReceiptIds.add(id));
   for (const receiptId of receiptIds) {
     // A receipt that cannot be written stays pending, and blocks no other.

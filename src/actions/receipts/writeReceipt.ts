@@ -27,7 +27,7 @@ export const SAVED_COLUMNS = {
   nextRetryAt: null,
 } as const;
 
-/** Commits a change to a receipt, unless it was deleted. Returns it as it was before. */
+/** Commits a change to a receipt, unless it was deleted. Returns the previous receipt. */
 export const writeReceipt = (
   runtime: Runtime,
   receiptId: string,

@@ -70,7 +70,7 @@ const prepareNextPurchaseUpdates = async (
 
 /**
  * Stores a receipt's lines, products and prices. The statements must follow the
- * receipt's own row. They allocate ids, so a batch can hold one receipt's only.
+ * receipt's own row. They allocate ids, so a batch can store only one receipt.
  */
 export const prepareReceiptItemInserts = async (
   database: Database,

@@ -22,7 +22,7 @@ import {queryConverter} from './rates';
 export interface RunwayInput {
   accounts: readonly Account[];
   homeCurrency: string;
-  /** Over the latest rates; decides which accounts have a rate at all. */
+  /** Uses the latest rates, and determines which accounts have a rate. */
   converter: Converter;
   /** Uncommitted changes to include. */
   plan?: LedgerPlan;

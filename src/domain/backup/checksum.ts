@@ -1,4 +1,4 @@
-// Hermes has it, but React Native's typings omit it.
+// Hermes provides `TextEncoder`, but React Native's typings omit it.
 declare const TextEncoder: new () => {encode(text: string): Uint8Array};
 
 /** The largest prime below 2^32, so a change to any one byte changes the result. */

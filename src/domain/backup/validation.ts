@@ -32,7 +32,7 @@ const getValuePredicate = ({
   return value => typeof value === 'string';
 };
 
-/** Nulls pass; the tables' own constraints refuse them where they must. */
+/** Accepts nulls, which the tables' NOT NULL constraints check during the swap. */
 export const parseRows = (columns: Column[], rows: unknown[]): RowValues[] => {
   const isRow = (row: unknown): row is RowValues =>
     Array.isArray(row) && row.length === columns.length;

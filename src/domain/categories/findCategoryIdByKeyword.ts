@@ -9,7 +9,7 @@ const WEIGHT_PATTERN = /\d ?(g|gr|kg)\b|\bgr\.? ?\d/;
 const splitWords = (text: string): string[] =>
   normalizeText(text).match(WORD_PATTERN) ?? [];
 
-/** A phrase wins over a single word; among equals, the earliest wins. */
+/** A phrase takes precedence over a single word, and then the earliest match does. */
 const findStarterCategoryId = (words: string[], type: CategoryType) => {
   for (const length of PHRASE_LENGTHS) {
     for (let start = 0; start + length <= words.length; start++) {
@@ -51,7 +51,7 @@ const findNamedCategoryId = (words: string[], categories: Category[]) => {
 
 /**
  * Returns the category that a note, shop or product name points to, or null.
- * A name that the user gave to one of `categories` wins over the keywords.
+ * A name that the user gave to one of `categories` overrides the keywords.
  */
 export const findCategoryIdByKeyword = (
   text: string,

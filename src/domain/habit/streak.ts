@@ -52,7 +52,7 @@ export const calculateStreak = (
       freezeCount + Math.floor(keptCount / PERIODS_PER_FREEZE),
     );
 
-    // The running period is not missed until it ends.
+    // Only a completed period can count as missed.
     const nextIndex = keptRanges[rangeIndex + 1]?.firstIndex ?? runningIndex;
     const skippedCount = Math.max(0, nextIndex - lastIndex - 1);
     const frozenCount = Math.min(skippedCount, freezeCount);
@@ -82,7 +82,7 @@ export const calculateStreak = (
   };
 };
 
-/** Counts consecutive weeks in which a receipt was saved. It has no freezes. */
+/** Returns the weekly streak of saved receipts, which has no freezes. */
 export const calculateScanStreak = (
   savedDayIndexes: readonly number[],
   today: Day,

@@ -36,7 +36,7 @@ export const getQuote = (
     : {base, currency, rate: toMajorUnits(amount, currency)};
 };
 
-/** Returns the direction that people say: the one whose rate is at least 1. */
+/** Returns the quote in the direction whose rate is at least 1. */
 export const toNaturalQuote = (quote: RateQuote): RateQuote =>
   quote.rate < 1 ? invertQuote(quote) : quote;
 

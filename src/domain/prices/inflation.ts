@@ -34,7 +34,10 @@ const getWeightedMedianChange = (
   return medianProduct!.trend.annualChange;
 };
 
-/** Without the clamp, one promotion a week apart annualises into millions of percent. */
+/**
+ * Bounds an early trend around `medianChange`, because compounding a
+ * short-lived discount over a year gives an extreme rate.
+ */
 const clampEarlyTrend = (trend: Trend, medianChange: number): Trend => {
   const distance = trend.annualChange - medianChange;
   if (!trend.isEarly || Math.abs(distance) <= MAX_DISTANCE_FROM_MEDIAN) {

@@ -60,7 +60,10 @@ export const calculateTrend = (fits: readonly SeriesFit[]): Trend | null => {
 export const getLeadingChange = (trend: Trend): number =>
   trend.isEarly ? trend.observedChange : trend.annualChange;
 
-/** A fall never passes −100%, so one that rounds to it counts as beyond it. */
+/**
+ * `annualChange` cannot be below −100%, so a value that rounds to −100% is
+ * implausible.
+ */
 export const hasPlausibleAnnualChange = ({annualChange}: Trend): boolean =>
   annualChange <= MAX_EARLY_ANNUAL_CHANGE &&
   annualChange > MIN_EARLY_ANNUAL_CHANGE;

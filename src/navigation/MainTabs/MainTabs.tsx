@@ -13,7 +13,7 @@ const SCREEN_OPTIONS = {headerShown: false};
 
 const renderTabBar = (props: BottomTabBarProps) => <MainTabBar {...props} />;
 
-// A tab that cannot render leaves the others, and their menu, in reach.
+// A render error in one tab leaves the other tabs and the menu usable.
 const renderScreen = ({children}: PropsWithChildren) => (
   <RenderErrorBoundary>{children}</RenderErrorBoundary>
 );

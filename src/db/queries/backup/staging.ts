@@ -4,7 +4,7 @@ import {buildMigrationStatements} from '../../creation/migrations';
 import {buildValueInserts, queryValue} from '../../sql';
 import {prepareSchemaDrop, STAGING_PREFIX} from './schema';
 
-/** Its existence marks a committed swap whose files and preferences are due. */
+/** This table exists while a committed swap has files and preferences left to apply. */
 export const PENDING_PREFERENCES_TABLE = `${STAGING_PREFIX}_preferences`;
 
 /** A null `value` removes the key. */

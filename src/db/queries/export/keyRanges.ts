@@ -13,7 +13,7 @@ export interface KeyRangeSource {
 }
 
 const ROWS_PER_RANGE = 200;
-// It sorts before every day and every id.
+// In SQLite, the integer 0 sorts before every day and every id.
 const INITIAL_KEY = 0;
 
 /** Splits a table into small ranges, keeping rows with the same key together. */

@@ -5,7 +5,7 @@ const PRODUCTS_PER_CHUNK = 150;
 
 /**
  * Returns SQL conditions that together select every product. A calculation that
- * awaits one query for each lets the interface run in between.
+ * awaits one query for each yields to the UI in between.
  */
 export const queryProductChunkFilters = async (
   database: Database,

@@ -18,7 +18,7 @@ export interface ProductDetail {
   /** Over all time. */
   shopPrices: ShopPrice[];
   purchaseDayCount: number;
-  /** The rest covers the period only. Newest first. */
+  /** Newest first. This field and the following ones cover only the period. */
   records: PriceRecord[];
   quantity: number;
   spent: number;

@@ -62,7 +62,7 @@ export const queryDueProducts = async (
 export const queryLikelyMatch = async (
   database: Database,
 ): Promise<LikelyMatch | null> => {
-  // A pair of roots can have several rows, and one dismissal answers them all.
+  // A pair of roots can have several rows, and one dismissal applies to all of them.
   const matches = await database.query<{
     matchId: number;
     sourceId: number;

@@ -54,7 +54,7 @@ export const useNamedPartForm = (options: NamedPartFormOptions) => {
     amountText,
   ).data;
 
-  /** Runs `runWrite`, and describes what it changed. A one-off also moves the runway. */
+  /** Calls `runWrite`, and describes what it changed. A one-off also moves the runway. */
   const writeAndDescribe = async (
     partAmount: number,
     runWrite: () => Promise<void>,

@@ -14,7 +14,7 @@ import {useLens} from '@hooks/useLens';
 import {useNow} from '@hooks/useNow';
 import {formatRunwayDays} from '@utils/formatDays';
 
-/** Up to a year keeps nearly every day; each bucket keeps two points. */
+/** Each bucket keeps two points, so a range of up to a year keeps nearly every day. */
 const MAX_BUCKET_COUNT = 186;
 const TICK_INTERVAL_MS = 10_000;
 

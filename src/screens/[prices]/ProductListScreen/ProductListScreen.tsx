@@ -26,7 +26,8 @@ export const ProductListScreen = () => {
   const {query, filter, changeFilter, loadNextPage} = useProductList();
   const {formatShelfPrice, decimalMark} = useShelfPrice();
   const isSearching = filter.searchText.trim() !== '';
-  // Their queries would otherwise run ahead of the list's.
+  // The suggestions mount after the list has loaded, so that their queries do
+  // not delay it.
   const showsSuggestions = query.data !== undefined && !isSearching;
 
   if (query.data?.hasAnyPurchase === false) {

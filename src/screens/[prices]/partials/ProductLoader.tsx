@@ -21,7 +21,7 @@ interface ProductLoaderProps {
   children(detail: ProductDetail): ReactNode;
 }
 
-/** Shows a page of its own while the product is loading, unreadable or gone. */
+/** Renders a fallback page while the product is loading, unreadable or missing. */
 export const ProductLoader = ({
   productId,
   period = 'all',

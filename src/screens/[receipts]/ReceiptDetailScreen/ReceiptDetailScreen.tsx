@@ -32,7 +32,7 @@ import {LookupNotice} from './partials/LookupNotice';
 import {ReceiptRows} from './partials/ReceiptRows';
 
 const text = strings.receipts;
-/** Keeps the total, which follows the items, on the first screen. */
+/** Keeps the total, which follows the items, visible without scrolling. */
 const MAX_ROW_COUNT = 5;
 
 const ReceiptPage = ({

@@ -8,14 +8,14 @@ import {strings} from '@constants/languages';
 import type {LiveQuery} from '@hooks/useLiveQuery';
 
 interface ReceiptLoaderProps<Data> {
-  /** Its data is null for a receipt that no longer exists. */
+  /** `query.data` is null for a receipt that no longer exists. */
   query: LiveQuery<Data | null>;
   children(data: Data): ReactNode;
 }
 
 const text = strings.receipts;
 
-/** Stands in for a receipt's page while it loads, fails to load or is missing. */
+/** Renders a fallback page while the receipt is loading, unreadable or missing. */
 export const ReceiptLoader = <Data,>({
   query,
   children,

@@ -3,7 +3,10 @@ import {Image} from 'react-native';
 import {useLiveQuery} from '@hooks/useLiveQuery';
 import {useRuntime} from '@hooks/useRuntime';
 
-/** Its data is null without a `path`, or if the file is missing or not an image. */
+/**
+ * The result's `data` is null without a `path`, or if the file is missing or
+ * not an image.
+ */
 export const useStoredImage = (path: string | null) => {
   const {files} = useRuntime().services;
   const loadImage = useCallback(async () => {

@@ -16,7 +16,7 @@ import {useNow} from '@hooks/useNow';
 
 const text = strings.insights.trend;
 const TICK_INTERVAL_MS = 10_000;
-/** Less assumed spending than this, in days of burn, gets no row. */
+/** Assumed spending below this threshold, in days of burn, gets no row. */
 const MIN_ASSUMED_DAY_COUNT = 0.05;
 
 export const ArithmeticRows = () => {

@@ -13,7 +13,10 @@ import {ProductRow} from '../../partials/ProductRow';
 interface ContributorsProps {
   title: string;
   contributors: Contributor[];
-  /** Points are parts of the yearly figure, so an early figure has none to show. */
+  /**
+   * Shows each product's percentage points of the annual change. False for an
+   * early figure.
+   */
   showsPoints: boolean;
 }
 

@@ -15,7 +15,10 @@ interface BasketCostsProps {
   shops: ComparedShop[];
 }
 
-/** Keeps the order of the index, because a basket with gaps only looks cheaper. */
+/**
+ * Keeps the price index order, because an incomplete basket has a misleadingly
+ * low total.
+ */
 export const BasketCosts = ({title, shops}: BasketCostsProps) => (
   <>
     <SectionTitle title={title} />

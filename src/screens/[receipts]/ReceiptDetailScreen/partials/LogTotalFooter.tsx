@@ -31,7 +31,8 @@ export const LogTotalFooter = ({
   const [openSheet, setOpenSheet] = useState<'account' | 'category' | null>(
     null,
   );
-  // Each follows its suggestion, which can change when the items arrive, until the user chooses.
+  // Until the user chooses, both ids default to their suggestions, which can
+  // change when the items arrive.
   const [accountId = detail.lastAccountId, setAccountId] = useState<string>();
   const [categoryId = detail.suggestedCategoryId, setCategoryId] = useState<
     string | null

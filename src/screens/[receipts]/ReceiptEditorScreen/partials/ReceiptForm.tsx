@@ -50,7 +50,7 @@ export const ReceiptForm = ({
   const {control, subscribe} = form;
   const shopName = useWatch({control, name: 'shopName'});
   const {data: shops = []} = useLiveQuery(queryShopSuggestions, shopName);
-  // While it is set, the save button answers "It's a different purchase".
+  // While `similarId` is set, the save button answers "It's a different purchase".
   const [similarId, setSimilarId] = useState<string>();
   useEffect(
     () =>
