@@ -18,6 +18,7 @@ export const useForegroundWork = (): void => {
     ({accounts, settings}) =>
       accounts.length > 0 && settings.areRemindersEnabled,
   );
+  const dataGeneration = useAppStore(state => state.dataGeneration);
 
   useEffect(() => {
     const {events, getNow} = runtime.services;
@@ -43,6 +44,13 @@ export const useForegroundWork = (): void => {
       subscriptions.forEach(unsubscribe => unsubscribe());
     };
   }, [runtime]);
+
+  // An erase deletes the rates, and a restore replaces them with older ones.
+  useEffect(() => {
+    if (dataGeneration > 0) {
+      runNetworkWork(runtime);
+    }
+  }, [runtime, dataGeneration]);
 
   // The first reminder exists once onboarding has set a cadence and an account.
   useEffect(() => {

@@ -59,6 +59,19 @@ test('a backup brings the data back at onboarding after an erase', async ({
   await expect(app.getToast()).toContainText('Backup restored');
 });
 
+test('the rates are fetched again after an erase', async ({app, page}) => {
+  await app.tapButton('Erase everything');
+  await app.tapButton('Yes, erase everything');
+
+  await app.tapButton('Get started');
+  await app.tapButton('Continue with EUR');
+  await app.fillField('What does the account hold?', '3000');
+  await app.tapButton('Continue');
+  await app.tapButton('Finish');
+
+  await expect(page.getByRole('radio', {name: 'BTC'})).toBeEnabled();
+});
+
 test('a truncated backup is refused, and a whole one replaces the data after a warning', async ({
   app,
   page,
