@@ -1,5 +1,9 @@
 import {formatCount} from './plural';
 
+/** "USD", "USD or BTC", "USD, EUR or BTC". */
+const formatAlternatives = (names: string[]) =>
+  [...names.slice(0, -2), names.slice(-2).join(' or ')].join(', ');
+
 export const home = {
   title: 'Runway',
   daysCaption: 'Your money lasts',
@@ -20,7 +24,7 @@ export const home = {
     'At your usual pace the money would be gone by now. Update a balance to see where you really are.',
   ratesFrom: (date: string) => `rates from ${date}`,
   lensUnavailable: (codes: string[]) =>
-    `No rate for ${codes.join(' or ')} yet. Go online to get one.`,
+    `No rate for ${formatAlternatives(codes)} yet. Go online to get one.`,
   typeRate: 'Type a rate',
   unratedAccount: (name: string) => `${name} is left out`,
   unratedAccountDetail: (code: string) => `There is no ${code} rate yet`,
