@@ -1,5 +1,5 @@
 import type {MaterialTopTabBarProps} from '@react-navigation/material-top-tabs';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PageHeader} from '@components/molecules/PageHeader';
 import {PillTabs} from '@components/molecules/PillTabs';
@@ -51,7 +51,10 @@ export const SectionTabBar = ({
         <PillTabs
           tabs={names.map(name => ({value: name, label: text.sections[name]}))}
           value={activeName}
-          onChange={name => navigation.navigate(name)}
+          onChange={name => {
+            Keyboard.dismiss();
+            navigation.navigate(name);
+          }}
         />
       </View>
     </View>

@@ -35,6 +35,8 @@ const SectionTabs = ({title, routes}: SectionTabsProps) => {
     <TopTab.Navigator
       initialLayout={{width}}
       backBehavior="none"
+      // The default can dismiss the keyboard on mount, which a preload does under a form.
+      keyboardDismissMode="none"
       screenOptions={SCREEN_OPTIONS}
       tabBar={renderTabBar}>
       {Object.entries(routes).map(([name, component]) => (
