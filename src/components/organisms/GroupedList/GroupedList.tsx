@@ -47,6 +47,8 @@ export const GroupedList = <Item,>({
       maxToRenderPerBatch={6}
       windowSize={5}
       onEndReached={onEndReached}
+      // One screen ahead. The default waits until the last 2 points.
+      onEndReachedThreshold={1}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={
         footer ? <View style={styles.footer}>{footer}</View> : null

@@ -1,4 +1,4 @@
-import {memo, useDeferredValue, useRef, useState, type RefObject} from 'react';
+import {memo, useRef, useState, type RefObject} from 'react';
 import {View} from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -36,8 +36,6 @@ export const SwipeableLineRow = memo(
     // A touch that became a swipe must not also count as a tap.
     const hasSwipedRef = useRef(false);
     const [isOpen, setIsOpen] = useState(false);
-    // Gesture handlers double a row's mount time, so they follow the first paint.
-    const isSwipeReady = useDeferredValue(true, false);
 
     const openDetail = () =>
       navigation.navigate('TransactionDetail', {
@@ -61,7 +59,7 @@ export const SwipeableLineRow = memo(
       action(line);
     };
 
-    if (!isCorrectable || !isSwipeReady) {
+    if (!isCorrectable) {
       return <LineRow {...rowProps} onPress={openDetail} />;
     }
     return (

@@ -36,6 +36,7 @@ export const ReceiptOptions = ({selectedId, onSelect}: ReceiptOptionsProps) => {
         keyExtractor={({id}) => id}
         keyboardShouldPersistTaps="handled"
         onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
         ListHeaderComponent={
           <OptionRow
             title={text.field.none}
