@@ -1,4 +1,4 @@
-import {queryFirstRow} from '@db/sql';
+import {queryReceiptIdByFiscalId} from '@db/queries/receipts';
 import {findReceiptLink} from '@domain/receipts/link';
 import type {Runtime} from './runtime';
 import {updateSettings} from './settings';
@@ -15,14 +15,13 @@ export const claimCopiedLink = async (
   if (result.status !== 'supported') {
     return null;
   }
-  const {country, fiscalId, officialUrl} = result.link;
-  const savedReceipt = await queryFirstRow(
+  const {fiscalId, officialUrl} = result.link;
+  const savedReceiptId = await queryReceiptIdByFiscalId(
     runtime.database,
-    'SELECT id FROM receipts WHERE country = ? AND fiscalId = ?',
-    [country, fiscalId],
+    result.link,
   );
   if (
-    savedReceipt ||
+    savedReceiptId ||
     runtime.store.getState().settings.lastOfferedFiscalId === fiscalId
   ) {
     return null;

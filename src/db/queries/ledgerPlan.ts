@@ -1,5 +1,6 @@
 import {findEarliestDay, type Day} from '@domain/calendar/day';
 import {groupBy} from '@domain/collections';
+import {getAccount} from '@domain/ledger/account';
 import {getAffectedAccountDays, type Entry} from '@domain/ledger/entry';
 import {
   planChanges,
@@ -84,10 +85,7 @@ export const queryLedgerPlan = async (
     ({accountId}) => accountId,
   );
   for (const [accountId, accountDays] of daysByAccountId) {
-    const account = accounts.find(({id}) => id === accountId);
-    if (!account) {
-      throw new RangeError(`No account with id ${accountId}`);
-    }
+    const account = getAccount(accounts, accountId);
     const days = accountDays.map(({date}) => date);
     accountStates.set(
       accountId,

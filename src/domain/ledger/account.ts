@@ -53,10 +53,10 @@ export const negateIfDebt = (
   amount: number,
 ): number => (kind === 'debt' ? 0 - amount : amount);
 
-export const getAccount = (
-  accounts: readonly Account[],
+export const getAccount = <Item extends Pick<Account, 'id'>>(
+  accounts: readonly Item[],
   id: string,
-): Account => {
+): Item => {
   const account = accounts.find(candidate => candidate.id === id);
   if (!account) {
     throw new RangeError(`No account with id ${id}`);
